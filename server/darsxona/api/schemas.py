@@ -1,0 +1,74 @@
+"""Base classes and field types of request and response schemas."""
+
+from datetime import UTC, datetime
+from decimal import Decimal
+from functools import cache
+from typing import Annotated, Any
+from uuid import UUID, uuid4
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+
+class RequestSchema(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
+
+
+class QuerySchema(RequestSchema):
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
+        """Cache the schema, which flask-openapi requests on every call of a route."""
+        return super().model_json_schema(*args, **kwargs)
+
+
+class ResponseSchema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class IdPath(BaseModel):
+    id: UUID
+
+
+def replace_decimal_comma(value: object) -> object:
+    return value.strip().replace(",", ".") if isinstance(value, str) else value
+
+
+# PostgreSQL cannot store NUL. The constraint also makes pydantic reject lone surrogates.
+Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+
+# A client-generated ID makes the retry of a create request idempotent.
+ClientId = Annotated[UUID, Field(default_factory=uuid4)]
+
+Timestamp = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda value: value.astimezone(UTC)),
+]
+
+# An exact decimal in a response. JSON carries it as a number with at most two decimal places.
+Points = Annotated[Decimal, PlainSerializer(float, return_type=float, when_used="json")]
+
+# An exact decimal in a request: a number, or a string with a decimal point or comma.
+PointsInput = Annotated[
+    Decimal,
+    Field(ge=0, le=9_999_999, decimal_places=2),
+    BeforeValidator(replace_decimal_comma),
+    WithJsonSchema({"type": ["number", "string"], "minimum": 0, "maximum": 9_999_999}),
+]

@@ -1,0 +1,66 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from flask_mail import Mail
+from redis import Redis
+from redis.backoff import NoBackoff
+from redis.retry import Retry
+from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from darsxona.api.application import ApiApplication
+from darsxona.auth.code_sender import CodeSender
+from darsxona.config import Settings
+from darsxona.errors import register_error_handlers
+from darsxona.extensions import REDIS_TIMEOUT_OPTIONS, db, jwt, limiter, migrate
+from darsxona.features import register_features
+from darsxona.jobs import configure_celery
+from darsxona.realtime.server import configure_socket_server
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_BODY_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings, code_sender: CodeSender | None) -> ApiApplication:
+    """Create the application. Without `code_sender`, sign-in is by e-mail only."""
+    app = ApiApplication()
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
+            drivername="postgresql+psycopg"
+        ),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "pool_size": 10,
+            "max_overflow": 5,
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 2, "options": "-c timezone=UTC"},
+        },
+        MAIL_DEFAULT_SENDER=("Darsxona", settings.mail_sender),
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={
+            **REDIS_TIMEOUT_OPTIONS,
+            "key_prefix": f"{settings.redis_key_prefix}:limits",
+        },
+    )
+    app.extensions.update(
+        settings=settings,
+        code_sender=code_sender,
+        redis=Redis.from_url(
+            settings.redis_url, retry=Retry(NoBackoff(), 0), **REDIS_TIMEOUT_OPTIONS
+        ),
+    )
+
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+    jwt.init_app(app)
+    limiter.init_app(app)
+    Mail(app)
+    configure_celery(app, settings)
+    register_error_handlers(app)
+    register_features(app)
+    configure_socket_server(app, settings)
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+    return app

@@ -1,0 +1,28 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger
+from sqlalchemy.orm import Mapped, mapped_column
+
+from darsxona.database import Base, CreationTime, PrimaryKey
+
+
+class MediaKind(StrEnum):
+    IMAGE = "image"
+    VIDEO = "video"
+    AUDIO = "audio"
+    DOCUMENT = "document"
+
+
+class Media(Base):
+    """A stored file. `owner_id` is the teacher or student who uploaded it."""
+
+    __tablename__ = "media"
+
+    id: Mapped[PrimaryKey]
+    owner_id: Mapped[UUID] = mapped_column(index=True)
+    kind: Mapped[MediaKind]
+    file_name: Mapped[str]
+    content_type: Mapped[str]
+    size_bytes: Mapped[int] = mapped_column(BigInteger)
+    created_at: Mapped[CreationTime]
