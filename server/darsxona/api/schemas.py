@@ -70,5 +70,5 @@ PointsInput = Annotated[
     Decimal,
     Field(ge=0, le=9_999_999, decimal_places=2),
     BeforeValidator(replace_decimal_comma),
-    WithJsonSchema({"type": ["number", "string"], "minimum": 0, "maximum": 9_999_999}),
+    WithJsonSchema({"anyOf": [{"type": "number", "minimum": 0}, {"type": "string"}]}),
 ]
