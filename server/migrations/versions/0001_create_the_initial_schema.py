@@ -252,6 +252,62 @@ def upgrade() -> None:
     op.create_index(op.f("ix_lessons_course_id"), "lessons", ["course_id"], unique=False)
     op.create_index(op.f("ix_lessons_scheduled_at"), "lessons", ["scheduled_at"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "message",
+                "submission",
+                "lesson_reminder",
+                "test_reminder",
+                "verification",
+                "broadcast",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=True),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("event_count", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("read", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_notifications_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teachers.id"],
+            name=op.f("fk_notifications_teacher_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "teacher_id",
+            "subject_id",
+            "kind",
+            name=op.f("uq_notifications_teacher_id_subject_id_kind"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_course_id"), "notifications", ["course_id"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_due_at"), "notifications", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_teacher_id_created_at"),
+        "notifications",
+        ["teacher_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "materials",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -351,6 +407,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_materials_lesson_id"), table_name="materials")
     op.drop_index(op.f("ix_materials_course_id"), table_name="materials")
     op.drop_table("materials")
+    op.drop_index(op.f("ix_notifications_teacher_id_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_due_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_course_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_lessons_scheduled_at"), table_name="lessons")
     op.drop_index(op.f("ix_lessons_course_id"), table_name="lessons")
     op.drop_table("lessons")
