@@ -1,0 +1,29 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}
+
+/* The element from which react-native-safe-area-context reads the insets. */
+body > div[style*='safe-area-inset'] {
+  padding: 44px 0 24px !important;
+}

@@ -1,0 +1,28 @@
+import type { DeviceServices } from '../../src/device';
+import { API_URL } from '../settings';
+import { audio } from './audio';
+import { contacts } from './contacts';
+import { files } from './files';
+import { permissions } from './permissions';
+import { pickers } from './pickers';
+import { sharing } from './sharing';
+import { secureStorage, storage } from './storage';
+import { connectivity, system } from './system';
+import { views } from './views';
+
+export const browserServices: DeviceServices = {
+  apiUrl: API_URL,
+  generateId: () => crypto.randomUUID(),
+  audio,
+  connectivity,
+  contacts,
+  files,
+  permissions,
+  pickers,
+  pushGateway: { register() {}, onMessage: () => () => {} },
+  secureStorage,
+  sharing,
+  storage,
+  system,
+  views,
+};
