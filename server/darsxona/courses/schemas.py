@@ -7,7 +7,9 @@ from pydantic import Field
 from darsxona.api.pagination import Page
 from darsxona.api.schemas import ClientId, RequestSchema, ResponseSchema, Text
 from darsxona.courses.models import Audience, CourseStatus
+from darsxona.institutions.schemas import InstitutionResponse
 from darsxona.media.urls import MediaUrl
+from darsxona.teachers.schemas import TeacherSummary
 
 
 class CourseRequest(RequestSchema):
@@ -24,20 +26,35 @@ class CourseCreateRequest(CourseRequest):
     id: ClientId
 
 
-class CourseResponse(ResponseSchema):
+class CourseSummary(ResponseSchema):
     id: UUID
     teacher_id: UUID
     title: str
     description: str | None
     audience: Audience
+    cover_media_id: UUID | None
     cover_url: MediaUrl | None = Field(validation_alias="cover_media_id")
     status: CourseStatus
-    invite_code: str
     created_at: datetime
-    student_count: int
     lesson_count: int
+
+
+class CourseResponse(CourseSummary):
+    invite_code: str
+    student_count: int
     pending_review_count: int
 
 
 class CoursePage(Page[CourseResponse]):
+    pass
+
+
+class StudentCourseResponse(CourseSummary):
+    """A course with status `archived` is read-only."""
+
+    teacher: TeacherSummary
+    institution: InstitutionResponse | None
+
+
+class StudentCoursePage(Page[StudentCourseResponse]):
     pass

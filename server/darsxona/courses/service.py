@@ -27,10 +27,11 @@ from darsxona.teachers.service import get_teacher
 IS_ACTIVE_MEMBER = and_(
     Enrollment.course_id == Course.id, Enrollment.state == EnrollmentState.ACTIVE
 )
+LESSON_COUNT = select(func.count()).where(Lesson.course_id == Course.id).label("lesson_count")
 COURSES_WITH_COUNTS = select(
     *Course.__table__.columns,
     select(func.count()).where(IS_ACTIVE_MEMBER).label("student_count"),
-    select(func.count()).where(Lesson.course_id == Course.id).label("lesson_count"),
+    LESSON_COUNT,
     select(func.count())
     .where(
         CourseTest.course_id == Course.id,
@@ -68,7 +69,10 @@ def create_course(teacher_id: UUID, body: CourseCreateRequest) -> CourseResponse
     if not get_teacher(teacher_id).is_profile_complete:
         raise ConflictError("profile_incomplete", "Set fullName and specialty first.")
     check_cover(teacher_id, body)
-    insert_if_absent(Course, body.id, teacher_id=teacher_id, **body.model_dump(exclude={"id"}))
+    values = body.model_dump(exclude={"id"})
+    if not insert_if_absent(Course, body.id, teacher_id=teacher_id, **values):
+        # A retry after a lost response may carry values that were edited in between.
+        return update_course(teacher_id, body.id, body)
     db.session.commit()
     return get_course(teacher_id, body.id)
 

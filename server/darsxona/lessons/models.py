@@ -20,3 +20,7 @@ class Lesson(Base):
     body: Mapped[str | None]
     scheduled_at: Mapped[datetime | None] = mapped_column(index=True)
     updated_at: Mapped[CreationTime]
+    # Incremented when title, topics, body or scheduled_at changes.
+    version: Mapped[int] = mapped_column(default=1)
+    # Incremented when one of the lesson's materials is added, renamed or deleted.
+    materials_version: Mapped[int] = mapped_column(default=0)

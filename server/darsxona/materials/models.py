@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from darsxona.database import Base, CreationTime, PrimaryKey
@@ -17,6 +17,7 @@ class MaterialKind(StrEnum):
 
 class Material(Base):
     __tablename__ = "materials"
+    __table_args__ = (CheckConstraint("(link_url IS NULL) <> (media_id IS NULL)", name="source"),)
 
     id: Mapped[PrimaryKey]
     course_id: Mapped[UUID] = mapped_column(

@@ -244,6 +244,8 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=True),
         sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("materials_version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["course_id"], ["courses.id"], name=op.f("fk_lessons_course_id"), ondelete="CASCADE"
         ),
@@ -329,6 +331,9 @@ def upgrade() -> None:
         sa.Column("link_url", sa.Text(), nullable=True),
         sa.Column("media_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(link_url IS NULL) <> (media_id IS NULL)", name=op.f("ck_materials_source")
+        ),
         sa.ForeignKeyConstraint(
             ["course_id"], ["courses.id"], name=op.f("fk_materials_course_id"), ondelete="CASCADE"
         ),

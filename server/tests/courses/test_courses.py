@@ -71,3 +71,25 @@ def test_cursor_continues_after_last_item(teacher_client, teacher):
 
 def test_malformed_cursor_is_refused(teacher_client):
     assert teacher_client.get("/courses?cursor=abc").json["fields"] == {"cursor": "invalid"}
+
+
+def test_retried_creation_keeps_values_edited_in_between(teacher_client):
+    body = {**COURSE_BODY, "id": str(uuid4())}
+    teacher_client.post("/courses", json=body)
+
+    response = teacher_client.post("/courses", json={**body, "title": "Stereometriya"})
+
+    assert response.json["title"] == "Stereometriya"
+
+
+def test_creation_cannot_overwrite_course_of_another_teacher(course):
+    body = {**COURSE_BODY, "id": str(course.id)}
+
+    assert create_client(create_teacher()).post("/courses", json=body).status_code == 404
+
+
+def test_list_query_count_is_constant(teacher_client, teacher, course, count_queries):
+    expected = count_queries(lambda: teacher_client.get("/courses"))
+    create_lesson(create_course(teacher))
+
+    assert count_queries(lambda: teacher_client.get("/courses")) == expected
