@@ -50,13 +50,28 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "uploading",
+                "processing",
+                "ready",
+                "failed",
+                name="mediastate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_media_state"), "media", ["state"], unique=False)
     op.create_table(
         "sign_in_challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -432,6 +447,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_students_avatar_media_id"), table_name="students")
     op.drop_table("students")
     op.drop_table("sign_in_challenges")
+    op.drop_index(op.f("ix_media_state"), table_name="media")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("institutions")
