@@ -6,7 +6,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, tuple_
 from sqlalchemy.orm import QueryableAttribute
 
 from darsxona.api.schemas import QuerySchema, ResponseSchema, Text
@@ -14,6 +14,7 @@ from darsxona.errors import InvalidInputError
 from darsxona.extensions import db
 
 ItemType = TypeVar("ItemType")
+SortColumn = QueryableAttribute[Any] | ColumnElement[Any]
 
 CURSOR_VALUE_TYPES: dict[type, Any] = {str: Text, int: Annotated[int, Field(ge=0, lt=2**31)]}
 
@@ -30,7 +31,7 @@ class Page(ResponseSchema, Generic[ItemType]):
     next_cursor: str | None = None
 
 
-def decode_cursor(cursor: str, sort_columns: Sequence[QueryableAttribute[Any]]) -> tuple[Any, ...]:
+def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[Any, ...]:
     value_types = [column.type.python_type for column in sort_columns]
     try:
         return tuple(
@@ -48,7 +49,7 @@ def decode_cursor(cursor: str, sort_columns: Sequence[QueryableAttribute[Any]]) 
 
 def fetch_page(
     statement: Select[*tuple[Any, ...]],
-    sort_columns: Sequence[QueryableAttribute[Any]],
+    sort_columns: Sequence[SortColumn],
     query: PageQuery,
     *,
     descending: bool = False,

@@ -1,6 +1,10 @@
+from typing import Annotated
 from uuid import UUID
 
-from darsxona.api.schemas import ResponseSchema
+from pydantic import BaseModel, Field
+
+from darsxona.api.pagination import Page, PageQuery
+from darsxona.api.schemas import ResponseSchema, Text
 
 
 class InstitutionResponse(ResponseSchema):
@@ -9,5 +13,18 @@ class InstitutionResponse(ResponseSchema):
     id: UUID
     name: str
     city: str | None
-    logo_url: str | None = None
+    logo_url: str | None
     color: str | None
+
+
+class InstitutionPage(Page[InstitutionResponse]):
+    pass
+
+
+class InstitutionQuery(PageQuery):
+    q: Annotated[Text, Field(max_length=200)] = ""
+    limit: Annotated[int, Field(ge=1, le=5000)] = 50
+
+
+class LogoPath(BaseModel):
+    logo_hash: Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]

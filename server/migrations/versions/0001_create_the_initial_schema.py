@@ -29,9 +29,16 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("aliases", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("color", sa.Text(), nullable=True),
+        sa.Column("has_custom_color", sa.Boolean(), nullable=False),
+        sa.Column("logo_hash", sa.Text(), nullable=True),
+        sa.Column("logo_color", sa.Text(), nullable=True),
+        sa.Column("search_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("sort_key", sa.Text(collation="C"), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_institutions")),
+        sa.UniqueConstraint("sort_key", name=op.f("uq_institutions_sort_key")),
     )
     op.create_table(
         "media",
