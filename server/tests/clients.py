@@ -33,7 +33,8 @@ def create_client(account):
 
 
 def connect_socket(account):
-    return socketio.test_client(current_app, auth={"token": create_token(account)})
+    app = current_app._get_current_object()
+    return socketio.test_client(app, auth={"token": create_token(account)})
 
 
 def get_received_payloads(socket, event_name):
@@ -43,3 +44,9 @@ def get_received_payloads(socket, event_name):
 def run_in_parallel(*actions):
     with ThreadPoolExecutor(len(actions)) as executor:
         return list(executor.map(lambda action: action(), actions))
+
+
+def emit_event(socket, event_name, payload):
+    """Return the acknowledgement. The handler runs in its own database session."""
+    with socket.app.app_context():
+        return socket.emit(event_name, payload, callback=True)

@@ -21,7 +21,8 @@ from darsxona.extensions import db, socketio
 from darsxona.jobs import celery
 from dev.databases import create_database, delete_redis_keys, drop_database, replace_database_name
 from dev.settings import load_dev_settings
-from tests.clients import IsolatedClient, create_client
+from tests.chat.factories import create_conversation
+from tests.clients import IsolatedClient, connect_socket, create_client
 from tests.factories import create_course, create_student, create_teacher
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -111,6 +112,21 @@ def student(course):
 @pytest.fixture
 def student_client(student):
     return create_client(student)
+
+
+@pytest.fixture
+def teacher_socket(teacher):
+    return connect_socket(teacher)
+
+
+@pytest.fixture
+def student_socket(student):
+    return connect_socket(student)
+
+
+@pytest.fixture
+def conversation(teacher, student):
+    return create_conversation(teacher, student)
 
 
 @pytest.fixture

@@ -11,6 +11,7 @@ from darsxona.auth.schemas import (
 )
 from darsxona.auth.sessions import get_account, revoke_session
 from darsxona.extensions import limiter
+from darsxona.realtime.connections import disconnect_session_sockets
 
 # A whole school may share one address.
 ADDRESS_CODE_LIMIT = "1000/hour"
@@ -46,5 +47,7 @@ def verify_code(body: VerifyRequest) -> VerifyResponse:
 
 @session_blueprint.post("/auth/logout", responses={204: None})
 def sign_out() -> None:
-    """Revoke the request's token."""
-    revoke_session(get_account().session_id)
+    """Revoke the request's token and disconnect its sockets."""
+    session_id = get_account().session_id
+    revoke_session(session_id)
+    disconnect_session_sockets(session_id)

@@ -21,6 +21,8 @@ def configure_socket_server(app: Flask, settings: Settings) -> None:
         cors_allowed_origins="*",
     )
     # The server's own Redis connection blocks on a subscription and cannot have a timeout.
-    app.extensions["event_publisher"] = RedisManager(
+    publisher = RedisManager(
         settings.redis_url, channel=channel, write_only=True, redis_options=REDIS_TIMEOUT_OPTIONS
     )
+    publisher.set_server(socketio.server)  # type: ignore[attr-defined]
+    app.extensions["event_publisher"] = publisher

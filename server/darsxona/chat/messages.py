@@ -1,0 +1,118 @@
+"""Sending, listing and reading messages."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import joinedload
+
+from darsxona.api.pagination import fetch_page
+from darsxona.auth.sessions import Account
+from darsxona.chat.access import get_own_conversation, require_active_enrollment
+from darsxona.chat.models import Conversation, Message, MessageKind
+from darsxona.chat.schemas import (
+    ConversationReadRequest,
+    ConversationReadState,
+    MessagePage,
+    MessageQuery,
+    MessageResponse,
+    MessageSendRequest,
+)
+from darsxona.clock import get_current_time
+from darsxona.errors import ConflictError
+from darsxona.extensions import db
+from darsxona.media.access import get_owned_media
+from darsxona.media.models import MediaKind
+from darsxona.realtime.registry import ServerEvent
+
+message_new_event = ServerEvent("message:new", MessageResponse)
+message_state_event = ServerEvent("message:state", MessageResponse)
+conversation_read_event = ServerEvent("conversation:read", ConversationReadState)
+
+
+def append_message(conversation: Conversation, message_id: UUID, **values: Any) -> Message:
+    """Add the next message to the current transaction, which must hold the lock on `conversation`.
+
+    The lock makes sequence order equal to commit order.
+    """
+    message = db.session.scalar(
+        insert(Message)
+        .values(
+            id=message_id,
+            conversation_id=conversation.id,
+            sequence=conversation.last_sequence + 1,
+            sent_at=get_current_time(),
+            **values,
+        )
+        .on_conflict_do_nothing(index_elements=["id"])
+        .returning(Message)
+    )
+    if message is None:
+        raise ConflictError("id_conflict", f"Message ID {message_id} is already in use.")
+    conversation.last_sequence = message.sequence
+    conversation.last_message_at = message.sent_at
+    return message
+
+
+def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
+    """Commit and deliver a message. A repeated `body.id` returns the stored message."""
+    conversation = get_own_conversation(account.id, body.conversation_id, lock=True)
+    stored_message = db.session.scalar(
+        select(Message).filter_by(id=body.id, conversation_id=conversation.id, sender_id=account.id)
+    )
+    if stored_message:
+        return MessageResponse.model_validate(stored_message)
+
+    require_active_enrollment(conversation)
+    if body.media_id:
+        media_kind = MediaKind.AUDIO if body.kind == "voice" else None
+        get_owned_media(account.id, body.media_id, media_kind)
+    message = append_message(
+        conversation,
+        body.id,
+        sender_id=account.id,
+        kind=MessageKind(body.kind),
+        text=body.text or None,
+        media_id=body.media_id,
+        duration_sec=body.duration_sec,
+        waveform=body.waveform,
+    )
+    response = MessageResponse.model_validate(message)
+    db.session.commit()
+    message_new_event.publish(conversation.get_peer_id(account.id), response)
+    message_state_event.publish(account.id, response)
+    return response
+
+
+def list_messages(account_id: UUID, conversation_id: UUID, query: MessageQuery) -> MessagePage:
+    get_own_conversation(account_id, conversation_id)
+    statement = (
+        select(Message)
+        .filter_by(conversation_id=conversation_id)
+        .options(joinedload(Message.attachment))
+    )
+    if query.before_sequence is not None:
+        statement = statement.where(Message.sequence < query.before_sequence)
+    if query.after_sequence is not None:
+        statement = statement.where(Message.sequence > query.after_sequence)
+    descending = query.after_sequence is None
+    rows, cursor = fetch_page(statement, [Message.sequence], query, descending=descending)
+    return MessagePage.model_validate({"items": [row[0] for row in rows], "next_cursor": cursor})
+
+
+def mark_conversation_read(
+    account: Account, body: ConversationReadRequest
+) -> ConversationReadState:
+    """Advance the read sequence of `account`. It never decreases or exceeds the last sequence."""
+    conversation = get_own_conversation(account.id, body.conversation_id, lock=True)
+    attribute = f"{account.role}_read_sequence"
+    sequence = max(getattr(conversation, attribute), min(body.sequence, conversation.last_sequence))
+    setattr(conversation, attribute, sequence)
+    db.session.commit()
+    state = ConversationReadState(
+        conversation_id=conversation.id, reader_id=account.id, sequence=sequence
+    )
+    for account_id in (conversation.teacher_id, conversation.student_id):
+        conversation_read_event.publish(account_id, state)
+    return state
