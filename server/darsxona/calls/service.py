@@ -11,9 +11,8 @@ from darsxona.calls.announcements import announce_incoming_call, publish_call_st
 from darsxona.calls.models import Call, CallEndReason, CallStatus
 from darsxona.calls.schemas import CallSignal, CallSignalRequest, CallStartRequest
 from darsxona.chat.access import get_own_conversation, require_active_enrollment
-from darsxona.chat.messages import append_message, message_new_event
+from darsxona.chat.messages import append_message, commit_message
 from darsxona.chat.models import CallOutcome, MessageKind
-from darsxona.chat.schemas import MessageResponse
 from darsxona.clock import get_current_time
 from darsxona.errors import ConflictError, NotFoundError
 from darsxona.extensions import db
@@ -42,19 +41,17 @@ def finish_call(call: Call, reason: CallEndReason) -> None:
     call.deadline_at = None
     is_lost = reason is CallEndReason.CONNECTION_LOST
     call.ended_at = min(call.caller_seen_at, call.callee_seen_at) if is_lost else get_current_time()
-    message = append_message(
-        get_own_conversation(call.caller_id, call.conversation_id, lock=True),
+    conversation = get_own_conversation(call.caller_id, call.conversation_id, lock=True)
+    log_line = append_message(
+        conversation,
         uuid4(),
         sender_id=call.caller_id,
         kind=MessageKind.CALL,
         call_outcome=outcome,
         duration_sec=call.duration_sec,
     )
-    log_line = MessageResponse.model_validate(message)
-    db.session.commit()
+    commit_message(conversation, log_line)
     publish_call_status(call)
-    for account_id in (call.caller_id, call.callee_id):
-        message_new_event.publish(account_id, log_line)
 
 
 def lock_call(account_id: UUID, call_id: UUID) -> Call:

@@ -11,7 +11,7 @@ from darsxona.api.pagination import PageQuery, fetch_page
 from darsxona.auth.models import Role
 from darsxona.auth.sessions import Account
 from darsxona.chat.access import IS_ACTIVE_ENROLLMENT, select_shared_courses
-from darsxona.chat.models import CallOutcome, Conversation, Message
+from darsxona.chat.models import UNREAD_CALL_OUTCOMES, Conversation, Message
 from darsxona.chat.schemas import (
     ChatContactPage,
     ChatPeer,
@@ -26,9 +26,6 @@ from darsxona.errors import InvalidInputError, NotFoundError
 from darsxona.extensions import db
 from darsxona.students.models import Student
 from darsxona.teachers.models import Teacher
-
-# The callee took part in a completed or declined call, so its log line is never unread.
-UNREAD_CALL_OUTCOMES = (CallOutcome.MISSED, CallOutcome.BUSY)
 
 
 def select_conversations(account: Account) -> Select[*tuple[Any, ...]]:
@@ -76,7 +73,7 @@ def select_conversations(account: Account) -> Select[*tuple[Any, ...]]:
                 last_message.sequence == Conversation.last_sequence,
             ),
         )
-        .options(joinedload(last_message.attachment))
+        .options(joinedload(last_message.media))
         .where(own_id == account.id)
     )
 

@@ -8,9 +8,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
 from darsxona.api.pagination import fetch_page
+from darsxona.auth.models import Role
 from darsxona.auth.sessions import Account
 from darsxona.chat.access import get_own_conversation, require_active_enrollment
-from darsxona.chat.models import Conversation, Message, MessageKind
+from darsxona.chat.models import UNREAD_CALL_OUTCOMES, Conversation, Message, MessageKind
 from darsxona.chat.schemas import (
     ConversationReadRequest,
     ConversationReadState,
@@ -24,6 +25,9 @@ from darsxona.errors import ConflictError
 from darsxona.extensions import db
 from darsxona.media.access import get_owned_media
 from darsxona.media.models import MediaKind
+from darsxona.notifications.recording import record_message_notification
+from darsxona.notifications.service import mark_subject_read
+from darsxona.notifications.storage import push_notifications
 from darsxona.realtime.registry import ServerEvent
 
 message_new_event = ServerEvent("message:new", MessageResponse)
@@ -55,6 +59,28 @@ def append_message(conversation: Conversation, message_id: UUID, **values: Any) 
     return message
 
 
+def commit_message(conversation: Conversation, message: Message) -> MessageResponse:
+    """Commit an appended message together with the teacher's notification, then deliver both."""
+    response = MessageResponse.model_validate(message)
+    is_unread = message.call_outcome in (None, *UNREAD_CALL_OUTCOMES)
+    notifications = []
+    if is_unread and message.sender_id == conversation.student_id:
+        notifications = record_message_notification(
+            conversation.teacher_id,
+            conversation.student_id,
+            conversation.id,
+            message.kind,
+            message.text,
+        )
+    db.session.commit()
+    message_new_event.publish(conversation.get_peer_id(message.sender_id), response)
+    # The caller's client did not create a call's log line, so it is new to both sides.
+    sender_event = message_new_event if message.kind is MessageKind.CALL else message_state_event
+    sender_event.publish(message.sender_id, response)
+    push_notifications(notifications)
+    return response
+
+
 def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
     """Commit and deliver a message. A repeated `body.id` returns the stored message."""
     conversation = get_own_conversation(account.id, body.conversation_id, lock=True)
@@ -78,11 +104,7 @@ def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
         duration_sec=body.duration_sec,
         waveform=body.waveform,
     )
-    response = MessageResponse.model_validate(message)
-    db.session.commit()
-    message_new_event.publish(conversation.get_peer_id(account.id), response)
-    message_state_event.publish(account.id, response)
-    return response
+    return commit_message(conversation, message)
 
 
 def list_messages(account_id: UUID, conversation_id: UUID, query: MessageQuery) -> MessagePage:
@@ -90,7 +112,7 @@ def list_messages(account_id: UUID, conversation_id: UUID, query: MessageQuery) 
     statement = (
         select(Message)
         .filter_by(conversation_id=conversation_id)
-        .options(joinedload(Message.attachment))
+        .options(joinedload(Message.media))
     )
     if query.before_sequence is not None:
         statement = statement.where(Message.sequence < query.before_sequence)
@@ -115,4 +137,6 @@ def mark_conversation_read(
     )
     for account_id in (conversation.teacher_id, conversation.student_id):
         conversation_read_event.publish(account_id, state)
+    if account.role is Role.TEACHER and sequence == conversation.last_sequence:
+        mark_subject_read(account.id, conversation.id)
     return state

@@ -24,6 +24,10 @@ class CallOutcome(StrEnum):
     BUSY = "busy"
 
 
+# The callee took part in a completed or declined call, so its log line is never unread.
+UNREAD_CALL_OUTCOMES = (CallOutcome.MISSED, CallOutcome.BUSY)
+
+
 class Conversation(Base):
     """The one conversation of a teacher and a student, whichever courses they share."""
 
@@ -64,4 +68,4 @@ class Message(Base):
     call_outcome: Mapped[CallOutcome | None]
     sent_at: Mapped[datetime]
 
-    attachment: Mapped[Media | None] = relationship()
+    media: Mapped[Media | None] = relationship()

@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 from darsxona.api.pagination import Page, PageQuery
 from darsxona.api.schemas import RequestSchema, ResponseSchema, Text
 from darsxona.chat.models import CallOutcome, MessageKind
-from darsxona.media.models import MediaKind
+from darsxona.media.schemas import MediaResponse
 from darsxona.media.urls import MediaUrl
 
 MAX_TEXT_LENGTH = 4000
@@ -39,14 +39,6 @@ class MessageSendRequest(RequestSchema):
         return self
 
 
-class MessageAttachment(ResponseSchema):
-    id: UUID
-    kind: MediaKind
-    file_name: str
-    content_type: str
-    size_bytes: int
-
-
 class MessageResponse(ResponseSchema):
     """The server returns committed messages only, so `state` is always `sent`."""
 
@@ -57,7 +49,7 @@ class MessageResponse(ResponseSchema):
     kind: MessageKind
     text: str | None
     media_url: MediaUrl | None = Field(validation_alias="media_id")
-    attachment: MessageAttachment | None
+    media: MediaResponse | None
     duration_sec: int | None
     waveform: list[int] | None
     call_outcome: CallOutcome | None

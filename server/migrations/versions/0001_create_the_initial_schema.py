@@ -97,6 +97,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("contact", "role", name=op.f("uq_sign_in_challenges_contact_role")),
     )
     op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_account_id"), "socket_connections", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_table(
         "students",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -168,6 +181,35 @@ def upgrade() -> None:
         op.f("ix_teachers_avatar_media_id"), "teachers", ["avatar_media_id"], unique=False
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("teacher_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("student_read_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_conversations_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teachers.id"],
+            name=op.f("fk_conversations_teacher_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "teacher_id", "student_id", name=op.f("uq_conversations_teacher_id_student_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_student_id"), "conversations", ["student_id"], unique=False
+    )
+    op.create_table(
         "courses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("teacher_id", sa.Uuid(), nullable=False),
@@ -199,6 +241,63 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_courses_cover_media_id"), "courses", ["cover_media_id"], unique=False)
     op.create_index(op.f("ix_courses_teacher_id"), "courses", ["teacher_id"], unique=False)
+    op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("caller_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_session_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ringing",
+                "active",
+                "ended",
+                "missed",
+                name="callstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hung_up",
+                "connection_lost",
+                "declined",
+                "cancelled",
+                "timeout",
+                "busy",
+                name="callendreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("caller_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("callee_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_calls_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(op.f("ix_calls_conversation_id"), "calls", ["conversation_id"], unique=False)
+    op.create_index(
+        "ix_calls_deadline_at",
+        "calls",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
     op.create_table(
         "course_tests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -275,6 +374,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_lessons_course_id"), "lessons", ["course_id"], unique=False)
     op.create_index(op.f("ix_lessons_scheduled_at"), "lessons", ["scheduled_at"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "voice", "file", "call", name="messagekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column(
+            "call_outcome",
+            sa.Enum(
+                "completed",
+                "missed",
+                "declined",
+                "busy",
+                name="calloutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_messages_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+    )
+    op.create_index(op.f("ix_messages_media_id"), "messages", ["media_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -438,6 +581,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_due_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_course_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_messages_media_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_lessons_scheduled_at"), table_name="lessons")
     op.drop_index(op.f("ix_lessons_course_id"), table_name="lessons")
     op.drop_table("lessons")
@@ -446,13 +591,25 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_course_tests_course_id"), table_name="course_tests")
     op.drop_index(op.f("ix_course_tests_closes_at"), table_name="course_tests")
     op.drop_table("course_tests")
+    op.drop_index(
+        "ix_calls_deadline_at",
+        table_name="calls",
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_calls_conversation_id"), table_name="calls")
+    op.drop_table("calls")
     op.drop_index(op.f("ix_courses_teacher_id"), table_name="courses")
     op.drop_index(op.f("ix_courses_cover_media_id"), table_name="courses")
     op.drop_table("courses")
+    op.drop_index(op.f("ix_conversations_student_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_teachers_avatar_media_id"), table_name="teachers")
     op.drop_table("teachers")
     op.drop_index(op.f("ix_students_avatar_media_id"), table_name="students")
     op.drop_table("students")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_index(op.f("ix_socket_connections_account_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
     op.drop_table("sign_in_challenges")
     op.drop_index(op.f("ix_media_state"), table_name="media")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")

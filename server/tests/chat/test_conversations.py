@@ -157,3 +157,19 @@ def test_contacts_list_each_active_student_once(teacher, teacher_client, course,
     items = teacher_client.get("/chat-contacts").json["items"]
 
     assert [item["courseTitles"] for item in items] == [["SAT Math", course.title]]
+
+
+def test_message_of_student_notifies_the_teacher(teacher_socket, student_socket, conversation):
+    send_message(student_socket, conversation, text="Savol bor")
+
+    assert [push["body"] for push in get_received_payloads(teacher_socket, "push")] == ["Savol bor"]
+
+
+def test_reading_clears_the_notification(
+    teacher_client, teacher_socket, student_socket, conversation
+):
+    send_message(student_socket, conversation)
+
+    mark_read(teacher_socket, conversation, 1)
+
+    assert [item["read"] for item in teacher_client.get("/notifications").json["items"]] == [True]
