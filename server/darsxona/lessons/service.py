@@ -20,6 +20,8 @@ from darsxona.lessons.schemas import (
     LessonResponse,
     LessonUpdateRequest,
 )
+from darsxona.materials.models import Material
+from darsxona.media.deletion import delete_media
 
 
 def get_lesson(teacher_id: UUID, lesson_id: UUID) -> LessonResponse:
@@ -96,9 +98,10 @@ def store_positions(course_id: UUID, lesson_ids: list[UUID]) -> None:
 
 def delete_lesson(teacher_id: UUID, lesson_id: UUID) -> None:
     course_id = lock_lesson(teacher_id, lesson_id).course_id
+    media_ids = db.session.scalars(select(Material.media_id).filter_by(lesson_id=lesson_id)).all()
     db.session.execute(delete(Lesson).filter_by(id=lesson_id))
     store_positions(course_id, list_lesson_ids(course_id))
-    db.session.commit()
+    delete_media(*media_ids)
 
 
 def reorder_lessons(teacher_id: UUID, course_id: UUID, body: LessonOrderRequest) -> None:

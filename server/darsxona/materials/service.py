@@ -27,6 +27,7 @@ from darsxona.materials.schemas import (
     MaterialShareLinkResponse,
 )
 from darsxona.media.access import get_owned_media
+from darsxona.media.deletion import delete_media
 from darsxona.media.models import MediaKind
 from darsxona.media.urls import build_expiring_media_url
 
@@ -117,7 +118,7 @@ def delete_material(teacher_id: UUID, material_id: UUID) -> None:
     material = get_teacher_material(teacher_id, material_id, lock=True)
     increment_materials_version(material.course_id, material.lesson_id)
     db.session.delete(material)
-    db.session.commit()
+    delete_media(material.media_id)
 
 
 def create_share_link(teacher_id: UUID, material_id: UUID) -> MaterialShareLinkResponse:
