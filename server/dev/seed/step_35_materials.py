@@ -34,8 +34,10 @@ def draw_graph() -> bytes:
 
 def build_value_table() -> bytes:
     workbook = Workbook()
-    for row in [("x", "y = x² − 4x + 3"), *((x, x * x - 4 * x + 3) for x in range(-2, 7))]:
-        workbook.worksheets[0].append(row)
+    sheet = workbook.worksheets[0]
+    sheet.append(["x", "y = x² − 4x + 3"])
+    for x in range(-2, 7):
+        sheet.append([x, x * x - 4 * x + 3])
     output = BytesIO()
     workbook.save(output)
     return output.getvalue()
