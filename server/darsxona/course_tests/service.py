@@ -19,6 +19,7 @@ from darsxona.course_tests.schemas import (
 from darsxona.courses.access import get_teacher_course
 from darsxona.errors import ConflictError
 from darsxona.extensions import db
+from darsxona.submissions.expiry import submit_open_attempts
 
 
 def get_question_values(questions: Sequence[Question | QuestionRequest]) -> list[dict[str, Any]]:
@@ -110,6 +111,7 @@ def close_test(teacher_id: UUID, test_id: UUID) -> CourseTestResponse:
     if course_test.status is CourseTestStatus.DRAFT:
         raise ConflictError("test_not_published", f"Test {test_id} is a draft.")
     course_test.status = CourseTestStatus.CLOSED
+    submit_open_attempts(test_id)
     db.session.commit()
     return get_test(teacher_id, test_id)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, select
 
 from darsxona.courses.models import Course, CourseStatus
 from darsxona.enrollments.models import Enrollment, EnrollmentState
@@ -15,7 +15,7 @@ def build_teacher_filter(teacher_id: UUID) -> ColumnElement[bool]:
     return and_(Course.teacher_id == teacher_id, Course.status != CourseStatus.ARCHIVED)
 
 
-def build_student_filter(student_id: UUID) -> ColumnElement[bool]:
+def build_student_filter(student_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Match the courses that a student may read. An archived one is read-only."""
     is_enrolled = (
         select(Enrollment.course_id)

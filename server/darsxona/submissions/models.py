@@ -1,3 +1,4 @@
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -34,3 +35,19 @@ class Submission(Base):
     comment: Mapped[str | None]
     state: Mapped[SubmissionState] = mapped_column(default=SubmissionState.SUBMITTED)
     submitted_at: Mapped[CreationTime]
+
+
+class Attempt(Base):
+    """A test that a student has started and not submitted. Submitting deletes the row."""
+
+    __tablename__ = "attempts"
+
+    test_id: Mapped[UUID] = mapped_column(
+        ForeignKey("course_tests.id", ondelete="CASCADE"), primary_key=True
+    )
+    student_id: Mapped[UUID] = mapped_column(
+        ForeignKey("students.id", ondelete="CASCADE"), primary_key=True
+    )
+    answers: Mapped[dict[str, list[int]]] = mapped_column(JSONB, default=dict)
+    started_at: Mapped[CreationTime]
+    deadline_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -475,6 +475,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "attempts",
+        sa.Column("test_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_attempts_student_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["test_id"], ["course_tests.id"], name=op.f("fk_attempts_test_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("test_id", "student_id", name=op.f("pk_attempts")),
+    )
+    op.create_index(op.f("ix_attempts_deadline_at"), "attempts", ["deadline_at"], unique=False)
+    op.create_table(
         "materials",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -577,6 +593,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_materials_lesson_id"), table_name="materials")
     op.drop_index(op.f("ix_materials_course_id"), table_name="materials")
     op.drop_table("materials")
+    op.drop_index(op.f("ix_attempts_deadline_at"), table_name="attempts")
+    op.drop_table("attempts")
     op.drop_index(op.f("ix_notifications_teacher_id_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_due_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_course_id"), table_name="notifications")
