@@ -1,10 +1,10 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from darsxona.database import Base, CreationTime
+from darsxona.database import Base, CreationTime, PrimaryKey
 from darsxona.students.models import Student
 
 
@@ -27,3 +27,16 @@ class Enrollment(Base):
     joined_at: Mapped[CreationTime]
 
     student: Mapped[Student] = relationship()
+
+
+class InvitedContact(Base):
+    """A phone contact that the teacher sent the code to. It is deleted when that phone joins."""
+
+    __tablename__ = "invited_contacts"
+    __table_args__ = (UniqueConstraint("course_id", "phone"),)
+
+    id: Mapped[PrimaryKey]
+    course_id: Mapped[UUID] = mapped_column(ForeignKey("courses.id", ondelete="CASCADE"))
+    name: Mapped[str]
+    phone: Mapped[str]
+    invited_at: Mapped[CreationTime]

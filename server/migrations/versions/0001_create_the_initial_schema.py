@@ -242,6 +242,77 @@ def upgrade() -> None:
     op.create_index(op.f("ix_courses_cover_media_id"), "courses", ["cover_media_id"], unique=False)
     op.create_index(op.f("ix_courses_teacher_id"), "courses", ["teacher_id"], unique=False)
     op.create_table(
+        "default_template_markers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["teachers.id"], name=op.f("fk_default_template_markers_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_default_template_markers")),
+    )
+    op.create_table(
+        "identity_documents",
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_identity_documents_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teachers.id"],
+            name=op.f("fk_identity_documents_teacher_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("teacher_id", name=op.f("pk_identity_documents")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_identity_documents_media_id")),
+    )
+    op.create_table(
+        "invite_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_promo", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teachers.id"],
+            name=op.f("fk_invite_templates_teacher_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_templates")),
+    )
+    op.create_index(
+        op.f("ix_invite_templates_teacher_id"), "invite_templates", ["teacher_id"], unique=False
+    )
+    op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("device_model", sa.Text(), nullable=False),
+        sa.Column("operating_system", sa.Text(), nullable=False),
+        sa.Column("app_version", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teachers.id"],
+            name=op.f("fk_support_tickets_teacher_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_next_attempt_at"),
+        "support_tickets",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_tickets_teacher_id"), "support_tickets", ["teacher_id"], unique=False
+    )
+    op.create_table(
         "calls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -355,6 +426,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("course_id", "student_id", name=op.f("pk_enrollments")),
     )
     op.create_index(op.f("ix_enrollments_student_id"), "enrollments", ["student_id"], unique=False)
+    op.create_table(
+        "invited_contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_invited_contacts_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invited_contacts")),
+        sa.UniqueConstraint("course_id", "phone", name=op.f("uq_invited_contacts_course_id_phone")),
+    )
     op.create_table(
         "lessons",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -604,6 +691,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_lessons_scheduled_at"), table_name="lessons")
     op.drop_index(op.f("ix_lessons_course_id"), table_name="lessons")
     op.drop_table("lessons")
+    op.drop_table("invited_contacts")
     op.drop_index(op.f("ix_enrollments_student_id"), table_name="enrollments")
     op.drop_table("enrollments")
     op.drop_index(op.f("ix_course_tests_course_id"), table_name="course_tests")
@@ -616,6 +704,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_calls_conversation_id"), table_name="calls")
     op.drop_table("calls")
+    op.drop_index(op.f("ix_support_tickets_teacher_id"), table_name="support_tickets")
+    op.drop_index(op.f("ix_support_tickets_next_attempt_at"), table_name="support_tickets")
+    op.drop_table("support_tickets")
+    op.drop_index(op.f("ix_invite_templates_teacher_id"), table_name="invite_templates")
+    op.drop_table("invite_templates")
+    op.drop_table("identity_documents")
+    op.drop_table("default_template_markers")
     op.drop_index(op.f("ix_courses_teacher_id"), table_name="courses")
     op.drop_index(op.f("ix_courses_cover_media_id"), table_name="courses")
     op.drop_table("courses")
