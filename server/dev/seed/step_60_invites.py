@@ -4,11 +4,16 @@ from datetime import timedelta
 
 from sqlalchemy import select, update
 
+from darsxona.chat.models import Conversation, Message
 from darsxona.clock import get_current_time
 from darsxona.enrollments.models import Enrollment, EnrollmentState, InvitedContact
 from darsxona.extensions import db
 from darsxona.notifications.models import Notification
-from darsxona.notifications.recording import record_broadcast, record_submission_notification
+from darsxona.notifications.recording import (
+    record_broadcast,
+    record_message_notification,
+    record_submission_notification,
+)
 from darsxona.notifications.schemas import NotificationResponse
 from darsxona.students.models import Student
 from darsxona.submissions.models import Submission, SubmissionState
@@ -30,7 +35,24 @@ def update_entries(notifications: list[NotificationResponse], **values: object) 
     db.session.execute(update(Notification).where(Notification.id.in_(entry_ids)).values(**values))
 
 
-def seed_notifications() -> None:
+def seed_message_notifications() -> None:
+    unread_messages = (
+        select(Conversation, Message)
+        .join(Message)
+        .where(
+            Message.sequence > Conversation.teacher_read_sequence,
+            Message.sender_id == Conversation.student_id,
+        )
+        .order_by(Message.sequence)
+    )
+    for conversation, message in db.session.execute(unread_messages).all():
+        entries = record_message_notification(
+            conversation.teacher_id, message.sender_id, conversation.id, message.kind, message.text
+        )
+        update_entries(entries, created_at=message.sent_at)
+
+
+def seed_submission_notifications() -> None:
     unreviewed_submissions = (
         select(Submission)
         .where(Submission.state == SubmissionState.SUBMITTED)
@@ -39,6 +61,9 @@ def seed_notifications() -> None:
     for submission in db.session.scalars(unreviewed_submissions).all():
         entries = record_submission_notification(submission.test_id, submission.student_id)
         update_entries(entries, created_at=submission.submitted_at)
+
+
+def seed_broadcast() -> None:
     entries = record_broadcast(
         title_uz="Savollarni fayldan yuklang",
         body_uz="Endi test savollarini HEMIS yoki oddiy matnli fayldan yuklash mumkin.",
@@ -62,4 +87,6 @@ def seed() -> None:
                 joined_at=course.created_at,
             )
         )
-    seed_notifications()
+    seed_message_notifications()
+    seed_submission_notifications()
+    seed_broadcast()
