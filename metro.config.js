@@ -1,11 +1,17 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = ['.dev-data', 'build', 'server', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(name) {
+  const directory = path.join(__dirname, name);
+  return new RegExp(`^${directory.replace(/\W/g, '\\$&')}([\\\\/]|$)`);
+}
+
+const config = getDefaultConfig(__dirname);
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  ...IGNORED_DIRECTORIES.map(createDirectoryPattern),
+];
+
+module.exports = config;

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import DeviceInfo from 'react-native-device-info';
+import { WebView } from 'react-native-webview';
+import type { ContentViewProps } from '../../views';
+import { isHttpUrl } from '../uris';
+
+function isAllowedRequest({ url }: { url: string }): boolean {
+  // Players create blank frames.
+  return isHttpUrl(url) || url.startsWith('about:');
+}
+
+export function WebPage({
+  uri,
+  style,
+  accessibilityLabel,
+  onLoad,
+  onError,
+}: ContentViewProps): ReactElement {
+  // YouTube's embedded player refuses to play unless the referrer identifies the app.
+  const headers = { Referer: `https://${DeviceInfo.getBundleId()}` };
+  return (
+    <WebView
+      source={{ uri: isHttpUrl(uri) ? uri : 'about:blank', headers }}
+      // The library opens a URL outside this list in another app, without asking the handler below.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={isAllowedRequest}
+      allowsFullscreenVideo
+      allowsInlineMediaPlayback
+      containerStyle={style}
+      accessibilityLabel={accessibilityLabel}
+      onLoad={() => onLoad?.()}
+      onError={() => onError?.()}
+      onHttpError={() => onError?.()}
+    />
+  );
+}
