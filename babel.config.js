@@ -1,4 +1,4 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  // Extends React Native's preset, and adds the worklets plugin of Reanimated.
+  presets: ['babel-preset-expo'],
 };

@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">@color/gold</color>
+    <color name="background">#121218</color>
+</resources>
