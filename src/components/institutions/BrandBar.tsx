@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useProfileQuery } from '../../hooks/queries/profile';
+import { requireOnline } from '../../services/requireOnline';
+import { sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { InstitutionLogo } from '../InstitutionLogo';
+import { NotificationBell } from '../notifications/NotificationBell';
+
+/** The institution selector and the bell, at the top of Courses. */
+export function BrandBar(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfileQuery().data;
+  const institution = profile?.institution ?? null;
+  const caption = institution ? profile?.fullName : t('institutions.choose');
+  return (
+    <View style={styles.bar}>
+      <Card
+        onPress={requireOnline(() => navigation.navigate('InstitutionPicker'))}
+        style={styles.selector}
+      >
+        <InstitutionLogo institution={institution} size={44} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={1}>
+            {institution?.name ?? t('common.appName')}
+          </AppText>
+          {caption ? (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+      </Card>
+      <NotificationBell />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: sizes.gutter,
+  },
+  selector: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 6,
+    paddingRight: spacing.md,
+  },
+  text: { flex: 1 },
+});

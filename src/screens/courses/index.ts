@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/types';
+
+export type CourseRoutes = { CourseEditor: { courseId: string } | undefined };
+
+export const courseArea: Area = { screens: {} };

@@ -1,0 +1,9 @@
+import type { Area } from '../../navigation/types';
+
+export type GradingRoutes = {
+  TestResults: { testId: string };
+  SubmissionReview: { testId: string; submissionId: string };
+  StudentResults: { courseId: string; studentId: string };
+};
+
+export const gradingArea: Area = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/types';
+
+export type InstitutionRoutes = { InstitutionPicker: undefined };
+
+export const institutionArea: Area = { screens: {} };

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { CourseTabFrame } from '../../components/courses/CourseTabFrame';
+import type { CourseTabProps } from '../../navigation/types';
+
+export function PlanScreen({ route }: CourseTabProps<'Plan'>): ReactElement {
+  return (
+    <CourseTabFrame courseId={route.params.courseId}>{null}</CourseTabFrame>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { CourseTabFrame } from '../../components/courses/CourseTabFrame';
+import type { CourseTabProps } from '../../navigation/types';
+
+export function MaterialsScreen({
+  route,
+}: CourseTabProps<'Materials'>): ReactElement {
+  return (
+    <CourseTabFrame courseId={route.params.courseId}>{null}</CourseTabFrame>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/types';
+
+export type MaterialRoutes = { MediaViewer: { title: string; uri: string } };
+
+export const materialArea: Area = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/types';
+
+export type NotificationRoutes = { Notifications: undefined };
+
+export const notificationArea: Area = { screens: {} };

@@ -1,0 +1,61 @@
+import type { DeviceServices } from '../device';
+import {
+  resetAccountStores,
+  restoreAccountStores,
+} from '../store/accountStore';
+import { useSession } from '../store/session';
+import { api } from './api/client';
+import type { Schemas } from './api/types';
+import { queryClient, restoreQueries } from './queryClient';
+import { accountStorage } from './storage';
+
+const ACCOUNT_ID_KEY = 'id';
+
+export async function restoreSession(device: DeviceServices): Promise<void> {
+  const [token, accountId] = await Promise.all([
+    // The keychain is unreadable after its key was invalidated. Signing in replaces the entry.
+    device.secureStorage.getToken().catch(() => null),
+    accountStorage.getItem(ACCOUNT_ID_KEY),
+    restoreAccountStores(),
+    restoreQueries(),
+  ]);
+  // The iOS keychain survives an uninstall, so a token without an account ID is ignored.
+  useSession.setState({
+    token: accountId ? token : null,
+    accountId,
+    isNewUser: false,
+  });
+}
+
+async function clearAccountData(device: DeviceServices): Promise<void> {
+  queryClient.clear();
+  resetAccountStores();
+  await Promise.all([accountStorage.clear(), device.files.clear()]);
+}
+
+/** Keeps unsent messages and drafts if the same account returns after its token expired. */
+export async function startSession(
+  device: DeviceServices,
+  session: Schemas['VerifyResponse'],
+): Promise<void> {
+  if (session.accountId !== useSession.getState().accountId) {
+    await clearAccountData(device);
+  }
+  await device.secureStorage.setToken(session.token);
+  await accountStorage.setItem(ACCOUNT_ID_KEY, session.accountId);
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  useSession.setState(session);
+}
+
+/** Removes the token and all of the account's data from this device. */
+export async function endSession(device: DeviceServices): Promise<void> {
+  useSession.setState({ token: null, accountId: null, isNewUser: false });
+  await device.secureStorage.removeToken();
+  await clearAccountData(device);
+}
+
+/** Fails while offline, because the token must be revoked on the server. */
+export async function signOut(device: DeviceServices): Promise<void> {
+  await api.post('/auth/logout');
+  await endSession(device);
+}
