@@ -61,6 +61,7 @@ module.exports = {
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [
+    { files: ['test/**'], env: { jest: true, node: true } },
     {
       files: ['*.ts', '*.tsx'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },

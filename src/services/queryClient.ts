@@ -51,7 +51,11 @@ const persister = experimental_createQueryPersister({
 /** Restores the persisted queries as stale, so that each is shown at once and then refetched. */
 export async function restoreQueries(): Promise<void> {
   await persister.restoreQueries(queryClient);
-  await queryClient.invalidateQueries({ refetchType: 'none' });
+  for (const query of queryClient.getQueryCache().getAll()) {
+    // A restored query has no options until a screen observes it.
+    query.setOptions({ ...query.options, meta: { persist: true } });
+    query.invalidate();
+  }
 }
 
 /** Mirrors changes of persisted queries to storage. Returns the unsubscribe function. */

@@ -56,12 +56,13 @@ export const darkPalette: Palette = {
   errorSurface: '#3D1A1C',
 };
 
-/** Background and text of a person's initials. */
-export const avatarColors = [
+type AvatarColors = [background: string, text: string];
+
+export const avatarColors: [AvatarColors, ...AvatarColors[]] = [
   ['#FFE1D0', '#9A3A00'],
   ['#DCE7FF', '#1D44A8'],
   ['#E8DDFF', '#5B21B6'],
   ['#D7F2E1', '#14633A'],
   ['#FFDCE8', '#9D174D'],
   ['#D3F1F5', '#0B5C69'],
-] as const;
+];

@@ -115,7 +115,7 @@ export function FormField<Values extends FormikValues>({
   name,
   ...props
 }: FormFieldProps<Values>): ReactElement {
-  const { value, error } = form.getFieldMeta<string>(name);
+  const { value, error } = form.getFieldMeta(name);
   return (
     <TextField
       value={value}

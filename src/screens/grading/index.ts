@@ -2,7 +2,7 @@ import type { Area } from '../../navigation/types';
 
 export type GradingRoutes = {
   TestResults: { testId: string };
-  SubmissionReview: { testId: string; submissionId: string };
+  SubmissionReview: { submissionId: string };
   StudentResults: { courseId: string; studentId: string };
 };
 

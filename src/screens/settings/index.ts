@@ -2,7 +2,7 @@ import type { Area } from '../../navigation/types';
 
 export type SettingsRoutes = {
   Help: undefined;
-  SupportTicket: { subject: string; text: string } | undefined;
+  SupportTicket: { subject?: string; text?: string } | undefined;
   PrivacyPolicy: undefined;
 };
 
