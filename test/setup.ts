@@ -7,6 +7,8 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeAll(() => apiServer.start());
 
 beforeEach(() => {
+  // Responses and library timers update the whole app between a test's steps, outside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   apiServer.reset();
   socketServer.reset();
 });
