@@ -2,7 +2,6 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
 
 APOSTROPHES = "'`´ʹʻʼʽ‘’‛′"
 APOSTROPHE_PATTERN = re.compile(f"[{APOSTROPHES}]")
@@ -24,6 +23,7 @@ MERGED_LETTERS = str.maketrans("qx", "kh")
 ALTERNATE_SPELLINGS = {f"o[{APOSTROPHES}]|ў": "u", "ё": "е", "kh": "h", "zh": "j"}
 
 TERM_SEPARATOR = "|"
+INDEXED_PREFIX_LENGTH = 4
 NUMBER_WIDTH = 6
 
 
@@ -49,18 +49,21 @@ def build_alternate_spelling(text: str) -> str:
     return text
 
 
-def build_search_key(names: Iterable[str], city: str | None) -> str:
-    """Return `| name | alias | city `: spaces delimit every word, and `|` every name."""
-    name_terms = dict.fromkeys(
-        normalize_text(spelling)
-        for name in names
-        for spelling in (name, build_alternate_spelling(name))
-    )
-    city_terms = dict.fromkeys(
-        map(normalize_text, (city, build_alternate_spelling(city)) if city else ())
-    )
-    # The empty first word keeps the city from ranking as the prefix of a name.
-    return f" {TERM_SEPARATOR} ".join(["", *name_terms, " ".join(["", *city_terms, ""])])
+def build_terms(*texts: str) -> list[str]:
+    """Return the distinct normalised spellings of `texts`."""
+    spellings = (form for text in texts for form in (text, build_alternate_spelling(text)))
+    return list(dict.fromkeys(map(normalize_text, spellings)))
+
+
+def build_search_key(name_terms: list[str], city_terms: list[str]) -> str:
+    """Return ` | name | alias |  city`: a space precedes every word, and `| ` every name."""
+    # The second space keeps the city from ranking as the prefix of a name.
+    return f" {TERM_SEPARATOR} ".join(["", *name_terms, " ".join(["", *city_terms])])
+
+
+def build_prefixes(terms: list[str]) -> list[str]:
+    lengths = range(1, INDEXED_PREFIX_LENGTH + 1)
+    return sorted({term[:length] for term in terms for length in lengths})
 
 
 def build_sort_key(name: str, city: str | None) -> str:

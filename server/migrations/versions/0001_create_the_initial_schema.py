@@ -29,16 +29,30 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=True),
-        sa.Column("aliases", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("color", sa.Text(), nullable=True),
         sa.Column("has_custom_color", sa.Boolean(), nullable=False),
         sa.Column("logo_hash", sa.Text(), nullable=True),
         sa.Column("logo_color", sa.Text(), nullable=True),
+        sa.Column(
+            "name_length",
+            sa.Integer(),
+            sa.Computed("char_length(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("name_prefixes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_key", sa.Text(collation="C"), nullable=False),
         sa.Column("sort_key", sa.Text(collation="C"), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_institutions")),
         sa.UniqueConstraint("sort_key", name=op.f("uq_institutions_sort_key")),
+    )
+    op.create_index(
+        op.f("ix_institutions_name_prefixes"),
+        "institutions",
+        ["name_prefixes"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "media",
@@ -727,6 +741,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_state"), table_name="media")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(
+        op.f("ix_institutions_name_prefixes"), table_name="institutions", postgresql_using="gin"
+    )
     op.drop_table("institutions")
     op.drop_index(op.f("ix_auth_sessions_account_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")

@@ -7,10 +7,11 @@ from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 
 from darsxona.institutions.errors import InstitutionError
 from darsxona.institutions.logos.svg import rasterize_svg
+from darsxona.media.images import DECODING_ERRORS, INPUT_FORMATS
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
-RASTER_FORMATS = ("PNG", "JPEG", "WEBP", "GIF", "BMP", "TIFF")
+RASTER_FORMATS = (*INPUT_FORMATS, "TIFF")
 
 
 def convert_to_rgba(image: Image.Image) -> Image.Image:
@@ -47,6 +48,6 @@ def read_logo_image(path: Path) -> Image.Image:
         cause = f"the image exceeds {MAX_PIXEL_COUNT // 10**6} megapixels"
     except OSError as error:
         cause = error.strerror or str(error)
-    except (ValueError, SyntaxError, LookupError, ImageCms.PyCMSError) as error:
+    except (*DECODING_ERRORS, LookupError, ImageCms.PyCMSError) as error:
         cause = str(error)
     raise InstitutionError(f"cannot read {path}: {cause}")
