@@ -2,10 +2,13 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <link rel="icon" href="data:," />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="./icon.svg" />
+    <link rel="stylesheet" href="./panel/panel.css" />
     <title>Darsxona preview</title>
   </head>
   <body>
-    <iframe title="Darsxona" src="/app.html" width="390" height="844"></iframe>
+    <div id="root"></div>
+    <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>

@@ -15,12 +15,13 @@ blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
 @blueprint.get("/codes")
 def get_code() -> dict[str, str]:
-    """Return the last code sent to `contact`, or to anyone if `contact` is omitted."""
+    """Return the last code sent to `contact`, or to anyone (`{}` if none) if it is omitted."""
     contact = request.args.get("contact", "").strip() or find_last_contact()
-    if contact:
-        contact = normalize_email(contact) if is_email(contact) else normalize_phone(contact)
-        if code := find_code(contact):
-            return {"contact": contact, "code": code}
+    if not contact:
+        return {}
+    contact = normalize_email(contact) if is_email(contact) else normalize_phone(contact)
+    if code := find_code(contact):
+        return {"contact": contact, "code": code}
     raise NotFoundError("Code for contact", contact)
 
 

@@ -1,0 +1,73 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { files } from '../device/files';
+import { secureStorage, storage } from '../device/storage';
+import { createApiClient, createSession } from './api';
+import { Section } from './Section';
+
+/** The teachers of server/dev/seed. */
+const TEST_LOGINS = [
+  { email: 'dilnoza@example.com', description: 'Mathematics, in Uzbek' },
+  { email: 'timur@example.com', description: 'Physics, in Russian' },
+];
+
+interface LastCode {
+  contact?: string;
+  code?: string;
+}
+
+async function fetchLastCode(): Promise<LastCode> {
+  return (await createApiClient().get<LastCode>('/dev/codes')).data;
+}
+
+async function replaceAccount(email: string): Promise<void> {
+  const { token } = await createSession('teacher', email);
+  await storage.removeMany(await storage.getAllKeys());
+  await files.clear();
+  await secureStorage.setToken(token);
+}
+
+export function SignInSection({
+  onSignIn,
+}: {
+  onSignIn(): void;
+}): ReactElement {
+  const { data: lastCode, error } = useQuery({
+    queryKey: ['lastCode'],
+    queryFn: fetchLastCode,
+    refetchInterval: 1000,
+  });
+  const signIn = useMutation({
+    mutationFn: replaceAccount,
+    onSuccess: onSignIn,
+  });
+  return (
+    <Section title="Sign in" error={signIn.error ?? error}>
+      <div className="code-box">
+        <output className="code" aria-label="Last sign-in code">
+          {lastCode?.code ?? '······'}
+        </output>
+        <p className="hint">
+          {lastCode?.code
+            ? `Last code, sent to ${lastCode.contact}`
+            : 'Request a code in the app, and it appears here.'}
+        </p>
+      </div>
+      {TEST_LOGINS.map(({ email, description }) => (
+        <div className="row" key={email}>
+          <div className="grow">
+            <p className="label">{email}</p>
+            <p className="hint">{description}</p>
+          </div>
+          <button
+            aria-label={`Sign in as ${email}`}
+            disabled={signIn.isPending}
+            onClick={() => signIn.mutate(email)}
+          >
+            Sign in
+          </button>
+        </div>
+      ))}
+    </Section>
+  );
+}
