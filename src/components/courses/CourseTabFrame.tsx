@@ -1,8 +1,15 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCourseQuery } from '../../hooks/queries/courses';
+import { sizes, spacing } from '../../theme';
+import { Banner } from '../Banner';
 import { StackHeader } from '../Header';
 import { InstitutionCaption } from '../institutions/InstitutionCaption';
 import { Screen } from '../Screen';
+import { CourseMenu } from './CourseMenu';
+import { DeletedNotice } from './DeletedNotice';
 
 export interface CourseTabFrameProps {
   courseId: string;
@@ -17,18 +24,35 @@ export function CourseTabFrame({
   action,
   children,
 }: CourseTabFrameProps): ReactElement {
-  const course = useCourseQuery(courseId).data;
+  const { t } = useTranslation();
+  const { data: course, isFetching } = useCourseQuery(courseId);
+  const isDeleted = course === null && !isFetching;
   return (
     <Screen
       header={
         <StackHeader
-          title={course?.title ?? ''}
+          title={course?.title ?? t('courses.course')}
           subtitle={<InstitutionCaption />}
-          action={action}
+          action={course && (action ?? <CourseMenu course={course} />)}
         />
       }
     >
-      {children}
+      {course?.status === 'draft' && (
+        <Banner
+          icon={EyeOff}
+          text={t('courses.draftNotice')}
+          style={styles.banner}
+        />
+      )}
+      {isDeleted ? (
+        <DeletedNotice title={t('courses.delete.done')} />
+      ) : (
+        children
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
+});

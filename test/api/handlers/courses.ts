@@ -13,6 +13,7 @@ export function addCourse(values: Partial<Course> = {}): Course {
     title: 'Algebra, 9-A',
     description: null,
     audience: 'class',
+    coverMediaId: null,
     coverUrl: null,
     status: 'active',
     inviteCode: 'K7M2XQ9P',
@@ -29,4 +30,14 @@ export function addCourse(values: Partial<Course> = {}): Course {
 export function registerHandlers() {
   courses = [];
   apiServer.handle('get', '/courses', () => createPage(courses));
+  apiServer.handle('post', '/courses', ({ body }) => addCourse(body));
+  apiServer.handle('put', '/courses/{id}', ({ path, body }) =>
+    Object.assign(
+      courses.find(course => course.id === path.id)!,
+      body,
+    ),
+  );
+  apiServer.handle('delete', '/courses/{id}', ({ path }) => {
+    courses = courses.filter(course => course.id !== path.id);
+  });
 }
