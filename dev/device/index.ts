@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../../src/device';
+import { createSocketPushGateway } from '../../src/device/native/pushGateway';
 import { API_URL } from '../settings';
 import { audio } from './audio';
 import { contacts } from './contacts';
@@ -19,7 +20,7 @@ export const browserServices: DeviceServices = {
   files,
   permissions,
   pickers,
-  pushGateway: { register() {}, onMessage: () => () => {} },
+  pushGateway: createSocketPushGateway(),
   secureStorage,
   sharing,
   storage,

@@ -7,6 +7,7 @@ import { contacts } from './contacts';
 import { files } from './files';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
+import { createSocketPushGateway } from './pushGateway';
 import { sharing } from './sharing';
 import { secureStorage, storage } from './storage';
 import { connectivity, system } from './system';
@@ -21,7 +22,7 @@ export const nativeServices: DeviceServices = {
   files,
   permissions,
   pickers,
-  pushGateway: { register() {}, onMessage: () => () => {} },
+  pushGateway: createSocketPushGateway(),
   secureStorage,
   sharing,
   storage,
