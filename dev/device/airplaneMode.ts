@@ -51,6 +51,13 @@ window.WebSocket = class extends WebSocket {
       );
     }
   }
+
+  /** A lost connection drops data silently, whereas a closing socket logs an error. */
+  send(data: Parameters<WebSocket['send']>[0]): void {
+    if (this.readyState < WebSocket.CLOSING) {
+      super.send(data);
+    }
+  }
 };
 
 const browserFetch = window.fetch;

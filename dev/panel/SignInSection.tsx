@@ -1,7 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { files } from '../device/files';
-import { secureStorage, storage } from '../device/storage';
+import { endSession, startSession } from '../../src/services/session';
+import { configureStorage } from '../../src/services/storage';
+import { browserServices } from '../device';
 import { createApiClient, createSession } from './api';
 import { Section } from './Section';
 
@@ -20,11 +21,12 @@ async function fetchLastCode(): Promise<LastCode> {
   return (await createApiClient().get<LastCode>('/dev/codes')).data;
 }
 
+/** Stores the session as the app would. The app reads it when it restarts. */
 async function replaceAccount(email: string): Promise<void> {
-  const { token } = await createSession('teacher', email);
-  await storage.removeMany(await storage.getAllKeys());
-  await files.clear();
-  await secureStorage.setToken(token);
+  const session = await createSession('teacher', email);
+  configureStorage(browserServices.storage);
+  await endSession(browserServices);
+  await startSession(browserServices, { ...session, isNewUser: false });
 }
 
 export function SignInSection({

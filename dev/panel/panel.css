@@ -97,6 +97,11 @@ body {
   gap: 12px;
 }
 
+.scroll {
+  max-height: 160px;
+  overflow-y: auto;
+}
+
 .row {
   display: flex;
   align-items: center;

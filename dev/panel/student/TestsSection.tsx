@@ -54,23 +54,25 @@ export function TestsSection(): ReactElement {
       {tests.data?.length === 0 && (
         <p className="hint">Publish a test in the app, and it appears here.</p>
       )}
-      {tests.data?.map(test => (
-        <div className="row" key={test.id}>
-          <div className="grow">
-            <p className="label">{test.title}</p>
-            <p className="hint">{describeTest(test)}</p>
+      <div className="stack scroll">
+        {tests.data?.map(test => (
+          <div className="row" key={test.id}>
+            <div className="grow">
+              <p className="label">{test.title}</p>
+              <p className="hint">{describeTest(test)}</p>
+            </div>
+            {test.phase === 'open' && !test.submission && (
+              <button
+                className="primary"
+                aria-label={`Take ${test.title}`}
+                onClick={() => start.mutate(test.id)}
+              >
+                Take
+              </button>
+            )}
           </div>
-          {test.phase === 'open' && !test.submission && (
-            <button
-              className="primary"
-              aria-label={`Take ${test.title}`}
-              onClick={() => start.mutate(test.id)}
-            >
-              Take
-            </button>
-          )}
-        </div>
-      ))}
+        ))}
+      </div>
     </Section>
   );
 }
