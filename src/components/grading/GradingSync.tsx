@@ -1,0 +1,25 @@
+import { useEffect, useRef } from 'react';
+import { invalidateSubmissionViews } from '../../hooks/queries/submissions';
+import { useServerEvent } from '../../hooks/useServerEvent';
+
+// A class submits together when its time runs out.
+const REFRESH_DELAY_MS = 500;
+
+/** Refreshes results and ratings on server events, once per burst of events. */
+export function GradingSync(): null {
+  const refreshTimer = useRef<ReturnType<typeof setTimeout> | undefined>(
+    undefined,
+  );
+
+  function scheduleRefresh(): void {
+    refreshTimer.current ??= setTimeout(() => {
+      refreshTimer.current = undefined;
+      void invalidateSubmissionViews();
+    }, REFRESH_DELAY_MS);
+  }
+
+  useServerEvent('submission:new', scheduleRefresh);
+  useServerEvent('enrollment:changed', scheduleRefresh);
+  useEffect(() => () => clearTimeout(refreshTimer.current), []);
+  return null;
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  invalidateGrading,
+  type TestResults,
+} from '../../hooks/queries/submissions';
+import { formatDateTime, formatPersonName } from '../../i18n/format';
+import { Avatar } from '../Avatar';
+import { CardSegment } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { ListRow } from '../ListRow';
+import { ScreenList } from '../ScreenList';
+import { isAwaitingReview } from './reviewQueue';
+import { SubmissionOutcome } from './SubmissionOutcome';
+
+export interface ResultsListProps {
+  results: TestResults;
+  header: ReactElement;
+}
+
+/** A test's submissions, with those that await review first. */
+export function SubmissionList({
+  results,
+  header,
+}: ResultsListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { test, submissions } = results;
+  const rows = useMemo(
+    () => [
+      ...submissions.filter(isAwaitingReview),
+      ...submissions.filter(submission => !isAwaitingReview(submission)),
+    ],
+    [submissions],
+  );
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={submission => submission.id}
+      onRefresh={invalidateGrading}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Inbox}
+          title={t('grading.results.empty.title')}
+          message={t(
+            test.phase === 'closed'
+              ? 'grading.results.empty.closed'
+              : 'grading.results.empty.waiting',
+          )}
+        />
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment index={index} count={rows.length}>
+          <ListRow
+            leading={<Avatar person={item.student} />}
+            title={formatPersonName(item.student)}
+            subtitle={
+              item.isStudentRemoved
+                ? t('grading.results.removed')
+                : formatDateTime(item.submittedAt)
+            }
+            trailing={
+              <SubmissionOutcome submission={item} maxScore={test.maxScore} />
+            }
+            onPress={() =>
+              navigation.navigate('SubmissionReview', {
+                testId: test.id,
+                submissionId: item.id,
+              })
+            }
+          />
+        </CardSegment>
+      )}
+    />
+  );
+}
