@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { i18n } from '.';
 import { uz } from '../locales/uz';
-import { ApiError } from '../services/api/ApiError';
+import { getErrorCode } from '../services/api/ApiError';
 import { showToast } from '../store/toast';
 
 /** Translates an error code from the `errors` object of whichever area defines it. */
@@ -16,7 +16,7 @@ export function translateErrorCode(
 }
 
 export function describeError(error: unknown): string {
-  return translateErrorCode(error instanceof ApiError ? error.code : 'unknown');
+  return translateErrorCode(getErrorCode(error));
 }
 
 export function showErrorToast(error: unknown): void {

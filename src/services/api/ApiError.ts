@@ -20,6 +20,10 @@ export class ApiError extends Error {
   }
 }
 
+export function getErrorCode(error: unknown): string {
+  return error instanceof ApiError ? error.code : 'unknown';
+}
+
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
