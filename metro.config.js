@@ -1,5 +1,6 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const reactNativeMetro = require('@react-native/metro-config');
+const expoMetro = require('expo/metro-config');
 
 const IGNORED_DIRECTORIES = ['.dev-data', 'build', 'server', 'test-results'];
 
@@ -8,7 +9,11 @@ function createDirectoryPattern(name) {
   return new RegExp(`^${directory.replace(/\W/g, '\\$&')}([\\\\/]|$)`);
 }
 
-const config = getDefaultConfig(__dirname);
+// React Native's CLI serves debug bundles, and Expo's CLI builds release bundles.
+const config = reactNativeMetro.mergeConfig(
+  reactNativeMetro.getDefaultConfig(__dirname),
+  expoMetro.getDefaultConfig(__dirname),
+);
 config.resolver.blockList = [
   ...config.resolver.blockList,
   ...IGNORED_DIRECTORIES.map(createDirectoryPattern),
