@@ -1,0 +1,24 @@
+import type { TestSummary } from '../../hooks/queries/tests';
+import { i18n } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
+import { MAX_TITLE_LENGTH } from './limits';
+
+export function formatPoints(points: number): string {
+  const count = Number(points.toFixed(2));
+  return i18n.t('tests.pointCount', { count, value: formatNumber(count) });
+}
+
+/** `12 ta savol · 20 ball`. */
+export function formatTestSize({
+  questionCount,
+  maxScore,
+}: Pick<TestSummary, 'questionCount' | 'maxScore'>): string {
+  return `${i18n.t('tests.questionCount', { count: questionCount })} · ${formatPoints(maxScore)}`;
+}
+
+export function formatCopyTitle(title: string): string {
+  const suffix = i18n.t('tests.duplicate.suffix');
+  return (
+    [...title].slice(0, MAX_TITLE_LENGTH - suffix.length).join('') + suffix
+  );
+}
