@@ -36,7 +36,7 @@ if (preparation.status !== 0) {
 }
 
 const serverCommands = {
-  api: `gunicorn dev.wsgi:app --worker-class gevent --bind ${host}:${ports.api} --reload --graceful-timeout 1`,
+  api: `gunicorn dev.wsgi:app --worker-class gevent --bind ${host}:${ports.api} --reload --graceful-timeout 1 --no-control-socket`,
   worker:
     'celery --quiet --app dev.wsgi:celery worker --pool threads --concurrency 4 --without-mingle --without-gossip',
   beat: `celery --quiet --app dev.wsgi:celery beat --schedule "${path.join(dataDirectory, 'beat-schedule')}"`,

@@ -9,6 +9,7 @@ import { useSession } from '../store/session';
 import { useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
 import { SessionNavigator } from './SessionNavigator';
+import { SignInNavigator } from './SignInNavigator';
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useSession(state => state.token !== null);
@@ -30,7 +31,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {isSignedIn ? <SessionNavigator /> : null}
+      {isSignedIn ? <SessionNavigator /> : <SignInNavigator />}
     </NavigationContainer>
   );
 }

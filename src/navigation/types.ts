@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { SignInContact } from '../hooks/queries/auth';
 import type { CallRoutes } from '../screens/calls';
 import type { ChatRoutes } from '../screens/chat';
 import type { CourseRoutes } from '../screens/courses';
@@ -31,10 +32,7 @@ export type TabName = keyof MainTabRoutes | CourseTabName;
 
 export type RootRoutes = {
   Welcome: undefined;
-  CodeEntry: {
-    contact: { phone: string } | { email: string };
-    resendAfterSec: number;
-  };
+  CodeEntry: { contact: SignInContact; waitSec: number; isLocked: boolean };
   Main: NavigatorScreenParams<MainTabRoutes> | undefined;
   CourseDetail: { courseId: string; tab?: CourseTabName };
 } & CallRoutes &

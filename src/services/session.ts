@@ -4,7 +4,6 @@ import {
   restoreAccountStores,
 } from '../store/accountStore';
 import { useSession } from '../store/session';
-import { api } from './api/client';
 import type { Schemas } from './api/types';
 import { queryClient, restoreQueries } from './queryClient';
 import { accountStorage } from './storage';
@@ -52,10 +51,4 @@ export async function endSession(device: DeviceServices): Promise<void> {
   useSession.setState({ token: null, accountId: null, isNewUser: false });
   await device.secureStorage.removeToken();
   await clearAccountData(device);
-}
-
-/** Fails while offline, because the token must be revoked on the server. */
-export async function signOut(device: DeviceServices): Promise<void> {
-  await api.post('/auth/logout');
-  await endSession(device);
 }

@@ -42,3 +42,14 @@ export function useProfileMutation(): UseMutationResult<
     meta: { isSilent: true },
   });
 }
+
+export function useVerificationMutation(): UseMutationResult<
+  Profile,
+  Error,
+  string
+> {
+  return useMutation({
+    mutationFn: mediaId => api.post('/me/verification', { body: { mediaId } }),
+    onSuccess: storeProfile,
+  });
+}

@@ -1,4 +1,7 @@
 import type { Area } from '../../navigation/types';
+import { HelpScreen } from './HelpScreen';
+import { PrivacyPolicyScreen } from './PrivacyPolicyScreen';
+import { SupportTicketScreen } from './SupportTicketScreen';
 
 export type SettingsRoutes = {
   Help: undefined;
@@ -6,4 +9,10 @@ export type SettingsRoutes = {
   PrivacyPolicy: undefined;
 };
 
-export const settingsArea: Area = { screens: {} };
+export const settingsArea: Area = {
+  screens: {
+    Help: HelpScreen,
+    SupportTicket: SupportTicketScreen,
+    PrivacyPolicy: PrivacyPolicyScreen,
+  },
+};
