@@ -64,7 +64,17 @@ module.exports = {
     { files: ['test/**'], env: { jest: true, node: true } },
     {
       files: ['*.ts', '*.tsx'],
-      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          {
+            argsIgnorePattern: '^_',
+            destructuredArrayIgnorePattern: '^_',
+            ignoreRestSiblings: true,
+          },
+        ],
+      },
     },
     {
       files: ['*.js'],
