@@ -5,6 +5,7 @@ import { useTheme } from '../../theme';
 /** Pull to refresh, whose spinner shows only for the teacher's own pull. */
 export function useRefreshControl(
   onRefresh?: () => Promise<unknown>,
+  isEnabled = true,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -13,6 +14,7 @@ export function useRefreshControl(
   }
   return (
     <RefreshControl
+      enabled={isEnabled}
       refreshing={isRefreshing}
       onRefresh={() => {
         setIsRefreshing(true);
