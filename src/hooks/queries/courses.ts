@@ -7,6 +7,7 @@ import {
 import { api, fetchAllPages } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/queryClient';
+import { cancelUploads } from '../../store/uploads';
 
 export type Course = Schemas['CourseResponse'];
 
@@ -75,7 +76,11 @@ export function useDeleteCourseMutation(): UseMutationResult<
 > {
   return useMutation({
     mutationFn: id => api.delete('/courses/{id}', { path: { id } }),
-    onSuccess: (_, id) =>
-      updateCourseList(courses => courses.filter(course => course.id !== id)),
+    onSuccess: (_, courseId) => {
+      cancelUploads({ courseId });
+      return updateCourseList(courses =>
+        courses.filter(course => course.id !== courseId),
+      );
+    },
   });
 }

@@ -5,6 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import {
+  CoverField,
+  NO_COVER,
+  type Cover,
+} from '../../components/courses/CoverField';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScreenScroll } from '../../components/ScreenScroll';
@@ -12,6 +17,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { FormField } from '../../components/TextField';
 import { useDevice } from '../../device/DeviceContext';
+import { usePhotoUpload } from '../../hooks/media/usePhotoUpload';
 import {
   useCourseQuery,
   useSaveCourseMutation,
@@ -30,21 +36,20 @@ const courseSchema = Joi.object({
   description: Joi.string().trim().allow('').max(5000),
 });
 
-type CourseFormValues = Pick<
-  Course,
-  'title' | 'audience' | 'coverMediaId' | 'coverUrl'
-> & {
+interface CourseFormValues extends Pick<Course, 'title' | 'audience'> {
   description: string;
+  cover: Cover;
   isDraft: boolean;
-};
+}
 
 function getFormValues(course?: Course | null): CourseFormValues {
   return {
     title: course?.title ?? '',
     description: course?.description ?? '',
     audience: course?.audience ?? 'class',
-    coverMediaId: course?.coverMediaId ?? null,
-    coverUrl: course?.coverUrl ?? null,
+    cover: course
+      ? { coverMediaId: course.coverMediaId, coverUrl: course.coverUrl }
+      : NO_COVER,
     isDraft: course?.status === 'draft',
   };
 }
@@ -61,6 +66,8 @@ export function CourseEditorScreen({
   const course = useCourseQuery(courseId).data;
   const [initialValues] = useState(() => getFormValues(course));
   const saveMutation = useSaveCourseMutation(isNew);
+  const photoUpload = usePhotoUpload();
+  const isUploading = photoUpload.progress !== null;
 
   const form = useForm({
     initialValues,
@@ -71,7 +78,7 @@ export function CourseEditorScreen({
         title: values.title,
         description: values.description || null,
         audience: values.audience,
-        coverMediaId: values.coverMediaId,
+        coverMediaId: values.cover.coverMediaId,
         status: values.isDraft ? 'draft' : 'active',
       });
       allowRemoval();
@@ -83,7 +90,7 @@ export function CourseEditorScreen({
       }
     },
   });
-  const allowRemoval = useDiscardGuard(form.dirty);
+  const allowRemoval = useDiscardGuard(form.dirty || isUploading);
 
   return (
     <Screen
@@ -91,12 +98,19 @@ export function CourseEditorScreen({
       footer={
         <Button
           label={t('common.actions.save')}
+          isDisabled={isUploading}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />
       }
     >
       <ScreenScroll contentStyle={styles.content}>
+        <CoverField
+          courseId={courseId}
+          cover={form.values.cover}
+          photoUpload={photoUpload}
+          onChange={cover => form.setFieldValue('cover', cover)}
+        />
         <FormField
           form={form}
           name="title"
