@@ -126,11 +126,12 @@ test('Close submits the saved answers of an open attempt', async ({ page }) => {
   await launchApp(page, teacher);
   await openResults(page);
 
-  await pressButton(page, 'Boshqa amallar');
-  await pressButton(page, /Testni yopish/);
+  await pressButton(page, 'Test amallari');
+  await pressButton(page, 'Testni yopish');
+  await findText(page, 'Test yopilsinmi?').waitFor();
   await page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: /yopish/i })
+    .getByRole('button', { name: 'Yopish', exact: true })
+    .last()
     .click();
 
   await expect(findRow(page, 'Madina')).toContainText('2 / 2');
@@ -166,6 +167,6 @@ test('export hands a workbook to the share sheet', async ({ page }) => {
     name: action!.name,
     content: await (await fetch(action!.uri)).text(),
   }));
-  expect(file.name).toBe('Reyting Algebra 9-A.xlsx');
+  expect(file.name).toBe('Algebra, 9-A – Reyting.xlsx');
   expect(file.content).toContain('xl/worksheets/sheet1.xml');
 });

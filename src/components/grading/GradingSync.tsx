@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { invalidateSubmissionViews } from '../../hooks/queries/submissions';
+import { invalidateSubmissionViews } from '../../hooks/queries/reviews';
 import { useServerEvent } from '../../hooks/useServerEvent';
 
 // A class submits together when its time runs out.

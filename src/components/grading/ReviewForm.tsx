@@ -4,10 +4,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  useReviewMutation,
-  type Submission,
-} from '../../hooks/queries/submissions';
+import { useReviewMutation } from '../../hooks/queries/reviews';
+import type { Submission } from '../../hooks/queries/submissions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { formatNumber } from '../../i18n/format';

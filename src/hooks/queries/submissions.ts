@@ -1,19 +1,15 @@
 import {
   queryOptions,
-  useMutation,
   useQuery,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, fetchAllPages } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/queryClient';
-import { invalidateCourses } from './courses';
 
 export type Submission = Schemas['SubmissionResponse'];
 export type SubmissionScore = Schemas['SubmissionScore'];
 export type SubmissionSummary = Schemas['SubmissionSummary'];
-export type Review = Schemas['ReviewRequest'];
 export type TestResults = Schemas['CourseTestResults'] & {
   submissions: SubmissionSummary[];
 };
@@ -74,12 +70,7 @@ export function invalidateGrading(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [GRADING_KEY] });
 }
 
-/** Also refreshes the counts of submissions on courses and tests. */
-export async function invalidateSubmissionViews(): Promise<void> {
-  await Promise.all([invalidateGrading(), invalidateCourses()]);
-}
-
-function storeReview(score: SubmissionScore): void {
+export function storeReview(score: SubmissionScore): void {
   queryClient.setQueryData(
     getSubmissionQuery(score.id).queryKey,
     submission => submission && { ...submission, ...score },
@@ -94,18 +85,4 @@ function storeReview(score: SubmissionScore): void {
         ),
       },
   );
-}
-
-export function useReviewMutation(
-  id: string,
-): UseMutationResult<SubmissionScore, Error, Review> {
-  return useMutation({
-    mutationFn: body =>
-      api.put('/submissions/{id}/review', { path: { id }, body }),
-    onSuccess: score => {
-      storeReview(score);
-      void invalidateSubmissionViews();
-    },
-    meta: { isSilent: true },
-  });
 }

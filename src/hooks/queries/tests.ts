@@ -8,6 +8,8 @@ import {
 import { api, fetchAllPages } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/queryClient';
+import { invalidateCourses } from './courses';
+import { invalidateGrading } from './submissions';
 
 export type TestSummary = Schemas['CourseTestSummary'];
 export type CourseTest = Schemas['CourseTestResponse'];
@@ -73,6 +75,9 @@ export function invalidateTests(): Promise<void> {
 
 function invalidateSummaries(courseId: string): void {
   void queryClient.invalidateQueries({ queryKey: testKeys.list(courseId) });
+  void invalidateGrading();
+  // Close submits open attempts, which changes the course's pendingReviewCount.
+  void invalidateCourses();
 }
 
 async function storeTest(test: CourseTest): Promise<void> {

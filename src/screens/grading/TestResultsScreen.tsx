@@ -13,7 +13,14 @@ import { StackHeader } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { TestMenu } from '../../components/tests/TestMenu';
 import { useTestResultsQuery } from '../../hooks/queries/submissions';
+import {
+  getPhaseChangeTime,
+  type TestSummary,
+} from '../../hooks/queries/tests';
+import { i18n } from '../../i18n';
+import { formatDateTime } from '../../i18n/format';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SECTION_LISTS = {
@@ -23,6 +30,16 @@ const SECTION_LISTS = {
 };
 
 type Section = keyof typeof SECTION_LISTS;
+
+function describePhase(test: TestSummary): string {
+  const phase = i18n.t(`tests.phases.${test.phase}`);
+  const changeTime = getPhaseChangeTime(test);
+  if (changeTime === null) {
+    return phase;
+  }
+  const key = test.phase === 'open' ? 'tests.closesAt' : 'tests.opensAt';
+  return `${phase} · ${i18n.t(key, { date: formatDateTime(changeTime) })}`;
+}
 
 export function TestResultsScreen({
   navigation,
@@ -44,7 +61,13 @@ export function TestResultsScreen({
 
   return (
     <Screen
-      header={<StackHeader title={test?.title ?? t('grading.results.title')} />}
+      header={
+        <StackHeader
+          title={test?.title ?? t('grading.results.title')}
+          subtitle={test && describePhase(test)}
+          action={test && <TestMenu test={test} />}
+        />
+      }
       footer={
         firstPendingId && (
           <Button

@@ -36,10 +36,9 @@ const DISTRIBUTION = [
 
 async function openRating(
   rating: Rating = { items: ROWS, distribution: DISTRIBUTION },
-  title = 'Algebra, 9-A',
 ) {
   apiServer.handle('get', '/courses/{id}/rating', () => rating);
-  const course = addCourse({ title });
+  const course = addCourse();
   const app = await renderApp();
   await openScreen('CourseDetail', { courseId: course.id, tab: 'Rating' });
   return app;
@@ -124,14 +123,14 @@ it("opens a student's results by test from a row", async () => {
 });
 
 describe('export', () => {
-  it('shares the workbook under a valid file name', async () => {
-    const { user, device } = await openRating(undefined, 'Algebra: 9/A');
+  it('shares the workbook under the title of the course', async () => {
+    const { user, device } = await openRating();
 
     await user.press(await findButton('Excelga eksport qilish'));
 
     await waitFor(() =>
       expect(device.sharing.shareFile).toHaveBeenCalledWith(
-        expect.objectContaining({ name: 'Reyting Algebra 9 A.xlsx' }),
+        expect.objectContaining({ name: 'Algebra, 9-A – Reyting.xlsx' }),
       ),
     );
   });
