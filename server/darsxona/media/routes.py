@@ -5,7 +5,7 @@ from darsxona.api.schemas import IdPath
 from darsxona.auth.models import Role
 from darsxona.auth.sessions import get_account
 from darsxona.media import resumable, service
-from darsxona.media.access import get_owned_media
+from darsxona.media.access import get_readable_media
 from darsxona.media.content import send_content
 from darsxona.media.formats import BINARY_TYPE, SIZE_LIMITS
 from darsxona.media.multipart import receive_multipart
@@ -36,8 +36,8 @@ def create_media() -> tuple[MediaResponse, int]:
 
 @blueprint.get("/media/<uuid:id>", responses={200: MediaResponse})
 def get_media(path: IdPath) -> MediaResponse:
-    """Return the caller's own media with a new URL."""
-    return MediaResponse.model_validate(get_owned_media(get_account().id, path.id))
+    """Return media that the caller uploaded or received in a message, with a new URL."""
+    return MediaResponse.model_validate(get_readable_media(get_account().id, path.id))
 
 
 @blueprint.post("/uploads", responses={200: UploadResponse})

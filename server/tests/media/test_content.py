@@ -2,6 +2,10 @@ from urllib.parse import quote
 
 import pytest
 
+from darsxona.chat.models import Message, MessageKind
+from darsxona.clock import get_current_time
+from tests.clients import create_client
+from tests.factories import create_student, save_row
 from tests.media.samples import MP4_HEADER, PDF_HEADER, build_file, post_file
 
 VIDEO = build_file(MP4_HEADER)
@@ -44,6 +48,27 @@ def test_signature_is_valid_for_one_media_only(teacher_client, media):
 
 def test_other_account_gets_no_url(student_client, media):
     assert student_client.get(f"/media/{media['id']}").status_code == 404
+
+
+@pytest.fixture
+def attachment(conversation, teacher, media):
+    values = {"kind": MessageKind.FILE, "sequence": 1, "sent_at": get_current_time()}
+    save_row(
+        Message(
+            conversation_id=conversation.id, sender_id=teacher.id, media_id=media["id"], **values
+        )
+    )
+    return media
+
+
+def test_recipient_of_attachment_gets_new_url(student_client, attachment):
+    assert student_client.get(f"/media/{attachment['id']}").json["url"] == attachment["url"]
+
+
+def test_classmate_of_recipient_gets_no_url(course, attachment):
+    client = create_client(create_student(course))
+
+    assert client.get(f"/media/{attachment['id']}").status_code == 404
 
 
 @pytest.mark.parametrize(
