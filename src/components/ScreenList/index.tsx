@@ -31,6 +31,7 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>): ReactElement {
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

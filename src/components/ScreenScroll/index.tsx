@@ -22,6 +22,7 @@ export function ScreenScroll({
 }: ScreenScrollProps): ReactElement {
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={FOCUSED_INPUT_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}

@@ -15,6 +15,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { AccountActions } from '../../components/settings/AccountActions';
 import { LanguageControl } from '../../components/settings/LanguageControl';
 import { NotificationSwitches } from '../../components/settings/NotificationSwitches';
+import { OfflineStorageRow } from '../../components/settings/OfflineStorageRow';
 import { useDevice } from '../../device/DeviceContext';
 import { usePreferences, type ThemeMode } from '../../store/preferences';
 import { spacing } from '../../theme';
@@ -46,6 +47,8 @@ export function SettingsScreen(): ReactElement {
         <SectionHeader title={t('settings.notifications.title')} />
         <NotificationSwitches />
         <Card isFlush>
+          <OfflineStorageRow />
+          <Divider />
           <ListRow
             icon={LifeBuoy}
             title={t('help.title')}
