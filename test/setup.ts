@@ -9,8 +9,9 @@ beforeAll(() => apiServer.start());
 beforeEach(() => {
   // Responses and library timers update the whole app between a test's steps, outside `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  apiServer.reset();
+  // The handler modules that `apiServer.reset` runs also register socket handlers.
   socketServer.reset();
+  apiServer.reset();
 });
 
 afterEach(cleanup);

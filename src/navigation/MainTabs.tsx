@@ -8,6 +8,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar';
+import { useUnreadMessageCount } from '../hooks/queries/chat';
 import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { CoursesScreen } from '../screens/courses/CoursesScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -27,13 +28,18 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function MainTabs(): ReactElement {
+  const unreadCount = useUnreadMessageCount();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Courses" component={CoursesScreen} />
-      <Tabs.Screen name="Chats" component={ChatsScreen} />
+      <Tabs.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{ tabBarBadge: unreadCount }}
+      />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

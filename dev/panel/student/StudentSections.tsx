@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { Schemas } from '../../../src/services/api/types';
 import { createApiClient, createSession } from '../api';
 import { Section } from '../Section';
+import { ChatSection } from './ChatSection';
 import { CoursesSection } from './CoursesSection';
 import { type SimulatedStudent, StudentContext } from './StudentContext';
 import { TestsSection } from './TestsSection';
@@ -55,6 +56,7 @@ export function StudentSections(): ReactElement {
       {student && (
         <StudentContext.Provider key={student.accountId} value={student}>
           <CoursesSection />
+          <ChatSection />
           <TestsSection />
         </StudentContext.Provider>
       )}

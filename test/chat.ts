@@ -1,0 +1,74 @@
+/** Steps that the chat screens' tests share. */
+import { act, screen } from '@testing-library/react-native';
+import type { Conversation } from '../src/hooks/queries/chat';
+import type { Schemas } from '../src/services/api/types';
+import { addMessage } from './api/handlers/chat';
+import { apiServer } from './api/server';
+import { i18n, openScreen, renderApp } from './renderApp';
+import { socketServer } from './socketServer';
+
+type User = Awaited<ReturnType<typeof renderApp>>['user'];
+
+export async function openConversation(conversation: Conversation) {
+  await openScreen('Conversation', { conversationId: conversation.id });
+  await screen.findByRole('heading', { name: conversation.peer.fullName });
+}
+
+export async function renderConversation(conversation: Conversation) {
+  const app = await renderApp();
+  await openConversation(conversation);
+  return app;
+}
+
+export async function pressButton(user: User, name: string | RegExp) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+export async function typeText(user: User, text: string) {
+  await user.paste(screen.getByLabelText(i18n.t('chat.composer.label')), text);
+}
+
+export async function sendText(user: User, text: string) {
+  await typeText(user, text);
+  await pressButton(user, i18n.t('chat.composer.send'));
+}
+
+export function findStatus(status: 'sending' | 'sent' | 'read' | 'failed') {
+  return screen.findByRole('img', { name: i18n.t(`chat.status.${status}`) });
+}
+
+export function getSentMessages() {
+  return socketServer.getReceivedPayloads(
+    'message:send',
+  ) as Schemas['MessageSendRequest'][];
+}
+
+export async function publishText(conversation: Conversation, text: string) {
+  await act(async () =>
+    socketServer.publish('message:new', addMessage(conversation, { text })),
+  );
+}
+
+export function buildMedia(
+  values: Partial<Schemas['MediaResponse']> = {},
+): Schemas['MediaResponse'] {
+  const id = crypto.randomUUID();
+  return {
+    id,
+    url: `http://api.test/media/${id}/content`,
+    kind: 'audio',
+    state: 'ready',
+    fileName: 'voice.m4a',
+    contentType: 'audio/mp4',
+    sizeBytes: 1024,
+    ...values,
+  };
+}
+
+/** Reports every upload as already complete. */
+export function completeUploads() {
+  apiServer.handle('post', '/uploads', ({ body }) => {
+    const media = buildMedia({ id: body.id });
+    return { id: media.id, receivedBytes: body.sizeBytes, media };
+  });
+}
