@@ -27,3 +27,8 @@ textarea {
 body > div[style*='safe-area-inset'] {
   padding: 44px 0 24px !important;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -22,3 +22,13 @@ export function formatCopyTitle(title: string): string {
     [...title].slice(0, MAX_TITLE_LENGTH - suffix.length).join('') + suffix
   );
 }
+
+export function formatTestStatus(
+  test: Pick<TestSummary, 'phase' | 'questionCount' | 'maxScore'>,
+): string {
+  return `${i18n.t(`tests.phases.${test.phase}`)} · ${formatTestSize(test)}`;
+}
+
+export function formatQuestionKind(isMulti: boolean, points: number): string {
+  return `${i18n.t(isMulti ? 'tests.question.multi' : 'tests.question.single')} · ${formatPoints(points)}`;
+}

@@ -90,7 +90,9 @@ async function storeTest(test: CourseTest): Promise<void> {
 /** A refusal usually means that the cached test is out of date. */
 const writeOptions = {
   onSuccess: storeTest,
-  onError: () => void invalidateTests(),
+  onError: () => {
+    void invalidateTests();
+  },
 };
 
 interface SaveVariables {

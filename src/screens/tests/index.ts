@@ -1,5 +1,25 @@
+import type {
+  ImportedTest,
+  QuestionImport,
+} from '../../components/tests/import/importedQuestions';
 import type { Area } from '../../navigation/types';
+import { ImportPreviewScreen } from './ImportPreviewScreen';
+import { QuestionImportScreen } from './QuestionImportScreen';
+import { TestEditorScreen } from './TestEditorScreen';
 
-export type TestRoutes = { TestEditor: { courseId: string; testId?: string } };
+/** `capacity` is the number of questions that the test can still take. */
+type ImportTarget = { courseId: string; capacity: number };
 
-export const testArea: Area = { screens: {} };
+export type TestRoutes = {
+  TestEditor: { courseId: string; testId?: string; imported?: ImportedTest };
+  QuestionImport: ImportTarget;
+  ImportPreview: ImportTarget & { result: QuestionImport; fileName?: string };
+};
+
+export const testArea: Area = {
+  screens: {
+    TestEditor: TestEditorScreen,
+    QuestionImport: QuestionImportScreen,
+    ImportPreview: ImportPreviewScreen,
+  },
+};
