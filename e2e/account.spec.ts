@@ -32,7 +32,10 @@ test('acceptance check 1: Create course stays disabled until name and specialty 
   await launchApp(page);
   await signInByEmail(page, generateEmail());
   await pressButton(page, 'Keyinroq');
-  const createButton = page.getByRole('button', { name: 'Kurs yaratish' });
+  const createButton = page.getByRole('button', {
+    name: 'Kurs yaratish',
+    exact: true,
+  });
   await expect(createButton).toBeDisabled();
 
   await pressButton(page, /Profilni toʻldiring/);
