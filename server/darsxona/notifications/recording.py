@@ -40,6 +40,7 @@ MESSAGE_INSERT = build_insert_statement(
     subject_id=bindparam("conversation", type_=Uuid),
     parameters=build_parameters(
         student=STUDENT_NAME,
+        student_id=bindparam("student", type_=Uuid),
         variant=bindparam("message_kind", type_=Text),
         text=bindparam("preview", type_=Text),
     ),

@@ -69,6 +69,8 @@ def render_notification(row: NotificationRow) -> NotificationResponse:
         data[subject_key] = str(row.subject_id)
     if row.course_id:
         data["courseId"] = str(row.course_id)
+    if student_id := row.parameters.get("student_id"):
+        data["studentId"] = student_id
     values = {
         **row.parameters,
         "student": row.parameters.get("student") or UNNAMED_STUDENT[row.locale],

@@ -11,8 +11,8 @@ NotificationType = Literal["message", "reminder", "submission", "system"]
 class NotificationResponse(ResponseSchema):
     """`title` and `body` are in the teacher's current language. `data` equals that of the push.
 
-    `data` has `notificationId`, `kind`, and those of `conversationId`, `courseId`, `lessonId` and
-    `testId` that identify the subject.
+    `data` has `notificationId`, `kind`, and those of `conversationId`, `studentId`, `courseId`,
+    `lessonId` and `testId` that identify the subject.
     """
 
     id: UUID

@@ -103,6 +103,12 @@ def test_conversation_entry_shows_the_latest_message(teacher_client, teacher, st
     assert (item["body"], item["eventCount"]) == ("Ovozli xabar", 2)
 
 
+def test_message_entry_identifies_its_student(teacher_client, teacher, student):
+    notify_message(teacher, student)
+
+    assert list_items(teacher_client)[0]["data"]["studentId"] == str(student.id)
+
+
 def test_braces_in_a_message_stay_text(teacher_client, teacher, student):
     notify_message(teacher, student, "A = {count} {0}")
 

@@ -24,6 +24,10 @@ export function useProfileQuery(): UseQueryResult<Profile> {
   });
 }
 
+export function invalidateProfile(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: profileKey });
+}
+
 export async function storeProfile(profile: Profile): Promise<void> {
   await queryClient.cancelQueries({ queryKey: profileKey });
   queryClient.setQueryData(profileKey, profile);
