@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOfflineLesson } from '../../hooks/lessons/useOfflineLesson';
 import { spacing } from '../../theme';
 import { Banner } from '../Banner';
@@ -21,7 +21,7 @@ export function OfflineCard({ lessonId }: OfflineCardProps): ReactElement {
     percent: Math.floor(fraction * 100),
   });
   return (
-    <Card isFlush>
+    <Card style={styles.card}>
       <SwitchRow
         label={t('lessons.offline.save')}
         description={status === 'failed' ? undefined : statusText}
@@ -29,9 +29,7 @@ export function OfflineCard({ lessonId }: OfflineCardProps): ReactElement {
         onChange={toggle}
       />
       {status === 'downloading' && (
-        <View style={styles.detail}>
-          <ProgressBar fraction={fraction} label={statusText} />
-        </View>
+        <ProgressBar fraction={fraction} label={statusText} />
       )}
       {status === 'failed' && (
         <Banner
@@ -39,7 +37,6 @@ export function OfflineCard({ lessonId }: OfflineCardProps): ReactElement {
           tone="error"
           text={statusText}
           action={{ label: t('common.actions.retry'), onPress: retry }}
-          style={styles.detail}
         />
       )}
     </Card>
@@ -47,5 +44,5 @@ export function OfflineCard({ lessonId }: OfflineCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  detail: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
 });

@@ -1,30 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import DraggableFlatList, {
-  type DragEndParams,
-} from 'react-native-draggable-flatlist';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLessonActions } from '../../hooks/lessons/useLessonActions';
+import { usePlanDrag } from '../../hooks/lessons/usePlanDrag';
 import { usePlanOrder } from '../../hooks/lessons/usePlanOrder';
 import type { LessonSummary } from '../../hooks/queries/lessons';
 import { requireOnline } from '../../services/requireOnline';
+import { sizes } from '../../theme';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
 import { useContentPadding } from '../Screen/contentInsets';
 import { useRefreshControl } from '../Screen/useRefreshControl';
 import { PlanRow } from './PlanRow';
-
-// Larger than the platforms' scroll thresholds, so that a swipe scrolls unless a row is lifted.
-const DRAG_ACTIVATION_DISTANCE = 14;
-// The library's default spring takes seconds to settle under Reanimated 4.
-const DROP_SPRING = {
-  mass: 0.2,
-  damping: 9,
-  stiffness: 140,
-  overshootClamping: true,
-};
 
 export interface PlanListProps {
   courseId: string;
@@ -40,8 +31,12 @@ export function PlanList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lessons, moveLesson } = usePlanOrder(courseId, plan);
-  const [isDragging, setIsDragging] = useState(false);
-  const hasLeftIndex = useRef(false);
+  const { isDragging, listProps } = usePlanDrag({
+    onMove: moveLesson,
+    onReleaseInPlace: openMenu,
+  });
+  // The list ends behind the tab bar, so that a row dragged onto the bar scrolls it.
+  const marginBottom = useSafeAreaInsets().bottom + sizes.tabBar / 2;
   const [menu, setMenu] = useState({ isOpen: false, id: '', title: '' });
   const { editAction, deleteAction } = useLessonActions({
     id: menu.id,
@@ -65,38 +60,17 @@ export function PlanList({
     setMenu({ isOpen: true, id, title });
   }
 
-  /** A row that is lifted and released without a move opens its menu. */
-  function finishDrag({ from, to, data }: DragEndParams<LessonSummary>): void {
-    setIsDragging(false);
-    const lesson = data[to];
-    if (from !== to) {
-      moveLesson(from, to);
-    } else if (lesson && !hasLeftIndex.current) {
-      openMenu(lesson);
-    }
-  }
-
   return (
     <>
       <DraggableFlatList
         data={lessons}
         keyExtractor={lesson => lesson.id}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
-        animationConfig={DROP_SPRING}
-        autoscrollThreshold={130}
+        {...listProps}
         windowSize={5}
-        containerStyle={styles.list}
+        containerStyle={[styles.list, { marginBottom }]}
         style={styles.list}
-        contentContainerStyle={useContentPadding()}
+        contentContainerStyle={[useContentPadding(), styles.content]}
         refreshControl={useRefreshControl(onRefresh, !isDragging)}
-        onDragBegin={() => {
-          hasLeftIndex.current = false;
-          setIsDragging(true);
-        }}
-        onPlaceholderIndexChange={() => {
-          hasLeftIndex.current = true;
-        }}
-        onDragEnd={finishDrag}
         renderItem={({ item, drag, isActive }) => (
           <PlanRow
             lesson={item}
@@ -121,4 +95,7 @@ export function PlanList({
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: sizes.tabBar },
+});

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   useOfflineLesson,
   type OfflineLesson,
@@ -19,6 +19,8 @@ import { ProgressBar } from '../ProgressBar';
 import { Touchable } from '../Touchable';
 import { OfflineToggle } from './OfflineToggle';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 interface RowStatus {
   text: string;
   /** The progress of a running transfer. */
@@ -26,6 +28,7 @@ interface RowStatus {
   isError?: boolean;
 }
 
+/** No-break spaces let the line wrap between its parts only. */
 function summarizeLesson(t: TFunction, lesson: LessonSummary): string {
   const { scheduledAt, topics, videoCount } = lesson;
   return [
@@ -33,8 +36,9 @@ function summarizeLesson(t: TFunction, lesson: LessonSummary): string {
     topics.length > 0 && t('lessons.topicCount', { count: topics.length }),
     videoCount > 0 && t('lessons.videoCount', { count: videoCount }),
   ]
-    .filter(Boolean)
-    .join(' · ');
+    .filter(part => part !== false)
+    .map(part => part.replaceAll(' ', '\u00a0'))
+    .join('\u00a0· ');
 }
 
 function useRowStatus(
@@ -83,6 +87,7 @@ export function PlanRow({
   const styles = useStyles();
   const offline = useOfflineLesson(lesson.id);
   const status = useRowStatus(lesson, offline);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <View style={styles.cell}>
       <Card isFlush style={isDragged && styles.dragged}>
@@ -100,9 +105,9 @@ export function PlanRow({
                 .find(action => action.label === nativeEvent.actionName)
                 ?.onPress()
             }
-            style={styles.summary}
+            style={[styles.summary, isNarrow && styles.narrowSummary]}
           >
-            <View style={styles.number}>
+            <View style={[styles.number, isNarrow && styles.narrowNumber]}>
               <AppText
                 variant="rowTitle"
                 weight="bold"
@@ -113,7 +118,7 @@ export function PlanRow({
               </AppText>
             </View>
             <View style={styles.text}>
-              <AppText variant="rowTitle" numberOfLines={2}>
+              <AppText variant="rowTitle" numberOfLines={isNarrow ? 3 : 2}>
                 {lesson.title}
               </AppText>
               <AppText
@@ -174,6 +179,8 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.brandSurface,
   },
+  narrowSummary: { gap: spacing.sm, paddingLeft: spacing.sm },
+  narrowNumber: { minWidth: 28, height: 32, borderRadius: spacing.sm },
   text: { flex: 1 },
   progress: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

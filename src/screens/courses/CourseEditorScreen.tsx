@@ -138,7 +138,7 @@ export function CourseEditorScreen({
           label={t('courses.fields.description')}
           placeholder={t('courses.fields.descriptionPlaceholder')}
         />
-        <Card isFlush>
+        <Card>
           <SwitchRow
             label={t('courses.draft')}
             description={t('courses.fields.draftHint')}
