@@ -8,6 +8,7 @@ import { CourseTabFrame } from '../../components/courses/CourseTabFrame';
 import { CourseMaterialList } from '../../components/materials/CourseMaterialList';
 import { QueryView } from '../../components/QueryView';
 import { useMaterialPickers } from '../../hooks/media/useMaterialPickers';
+import { usePlanQuery } from '../../hooks/queries/lessons';
 import { useMaterialsQuery } from '../../hooks/queries/materials';
 import type { CourseTabProps } from '../../navigation/types';
 import { requireOnline } from '../../services/requireOnline';
@@ -20,7 +21,8 @@ export function MaterialsScreen({
   const query = useMaterialsQuery(courseId);
   const pickers = useMaterialPickers();
   const [isAdding, setIsAdding] = useState(false);
-  const lessonTitles = new Map<string, string>();
+  const lessonTitles = new Map(
+ usePlanQuery(courseId).data?.map(({ id, title }) => [id, title]));
 
   const target = { courseId, lessonId: null, isTextbook: false };
   const sources: SheetAction[] = [
