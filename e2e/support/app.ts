@@ -50,7 +50,11 @@ export async function launchApp(page: Page, teacher?: Account): Promise<void> {
   if (teacher) {
     await page.addInitScript(
       ({ id, token }) => {
-        if (!sessionStorage.getItem(token)) {
+        // The script also runs in the frame of a linked video, which has no storage.
+        if (
+          location.hostname === '127.0.0.1' &&
+          !sessionStorage.getItem(token)
+        ) {
           sessionStorage.setItem(token, 'stored');
           localStorage.setItem('secure:token', token);
           localStorage.setItem('v1:account:id', id);
