@@ -22,7 +22,8 @@ export function MaterialsScreen({
   const pickers = useMaterialPickers();
   const [isAdding, setIsAdding] = useState(false);
   const lessonTitles = new Map(
- usePlanQuery(courseId).data?.map(({ id, title }) => [id, title]));
+    usePlanQuery(courseId).data?.map(({ id, title }) => [id, title]),
+  );
 
   const target = { courseId, lessonId: null, isTextbook: false };
   const sources: SheetAction[] = [
