@@ -1,53 +1,81 @@
-import { useState, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Text, View, type ViewStyle } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
-import type { Schemas } from '../../services/api/types';
-import { createStyles, fonts } from '../../theme';
-import { getInitials } from '../../utils/text';
+import type { Institution } from '../../hooks/queries/institutions';
+import { useIsOnline } from '../../store/connection';
+import { createStyles, fonts, ThemeProvider, useTheme } from '../../theme';
 import { AppLogo } from '../AppLogo';
+import { getInstitutionInitials } from './initials';
 
 export interface InstitutionLogoProps {
   /** Null, for an independent teacher, shows the app's logo. */
-  institution: Schemas['InstitutionResponse'] | null;
+  institution: Institution | null;
   size: number;
 }
 
+function getTileSize(size: number): ViewStyle {
+  return { width: size, height: size, borderRadius: size * 0.27 };
+}
+
+function InitialsTile({
+  name,
+  size,
+}: {
+  name: string;
+  size: number;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      aria-hidden
+      style={[styles.tile, styles.initialsTile, getTileSize(size)]}
+    >
+      <Text
+        allowFontScaling={false}
+        style={[styles.initials, { fontSize: size * 0.36 }]}
+      >
+        {getInstitutionInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+/** The logo on a white tile, or initials in the institution's colour if it has none or fails to load. */
 export function InstitutionLogo({
   institution,
   size,
 }: InstitutionLogoProps): ReactElement {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const { Image } = useDevice().views;
+  const isOnline = useIsOnline();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (isOnline) {
+      setFailedUrl(null);
+    }
+  }, [isOnline]);
+
   if (!institution) {
     return <AppLogo size={size} />;
   }
-  const { logoUrl } = institution;
-  const hasLogo = logoUrl !== null && logoUrl !== failedUrl;
+  const { name, color, logoUrl } = institution;
+  if (logoUrl === null || logoUrl === failedUrl) {
+    return (
+      <ThemeProvider brandColor={color} mode={isDark ? 'dark' : 'light'}>
+        <InitialsTile name={name} size={size} />
+      </ThemeProvider>
+    );
+  }
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.tile,
-        !hasLogo && styles.initialsTile,
-        { width: size, height: size, borderRadius: size * 0.27 },
-      ]}
-    >
-      {hasLogo ? (
-        <Image
-          uri={logoUrl}
-          fit="contain"
-          style={{ width: size * 0.76, height: size * 0.76 }}
-          onError={() => setFailedUrl(logoUrl)}
-        />
-      ) : (
-        <Text
-          allowFontScaling={false}
-          style={[styles.initials, { fontSize: size * 0.36 }]}
-        >
-          {getInitials(institution.name)}
-        </Text>
-      )}
+    <View aria-hidden style={[styles.tile, getTileSize(size)]}>
+      <Image
+        uri={logoUrl}
+        fit="contain"
+        style={{ width: size * 0.76, height: size * 0.76 }}
+        onError={() => setFailedUrl(logoUrl)}
+      />
     </View>
   );
 }

@@ -5,39 +5,58 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfileQuery } from '../../hooks/queries/profile';
 import { requireOnline } from '../../services/requireOnline';
-import { sizes, spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { InstitutionLogo } from '../InstitutionLogo';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { SkeletonBlock } from '../Skeleton';
 
 /** The institution selector and the bell, at the top of Courses. */
 export function BrandBar(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = useProfileQuery().data;
+  const { data: profile, isPending } = useProfileQuery();
   const institution = profile?.institution ?? null;
   const caption = institution ? profile?.fullName : t('institutions.choose');
   return (
     <View style={styles.bar}>
-      <Card
-        onPress={requireOnline(() => navigation.navigate('InstitutionPicker'))}
-        style={styles.selector}
-      >
-        <InstitutionLogo institution={institution} size={44} />
-        <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={1}>
-            {institution?.name ?? t('common.appName')}
-          </AppText>
-          {caption ? (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {caption}
+      {isPending ? (
+        <Card style={styles.selector}>
+          <SkeletonBlock width={44} height={44} cornerRadius={radius.control} />
+          <SkeletonBlock width="55%" />
+        </Card>
+      ) : (
+        <Card
+          onPress={requireOnline(() =>
+            navigation.navigate('InstitutionPicker'),
+          )}
+          accessibilityLabel={
+            institution
+              ? t('institutions.change', { name: institution.name })
+              : t('institutions.choose')
+          }
+          style={styles.selector}
+        >
+          <InstitutionLogo institution={institution} size={44} />
+          <View style={styles.text}>
+            <AppText variant="rowTitle" numberOfLines={1}>
+              {institution?.name ?? t('common.appName')}
             </AppText>
-          ) : null}
-        </View>
-        <Icon icon={ChevronRight} size={18} color="textSecondary" />
-      </Card>
+            {caption ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+              >
+                {caption}
+              </AppText>
+            ) : null}
+          </View>
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        </Card>
+      )}
       <NotificationBell />
     </View>
   );

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../src/services/api/types';
 import { apiServer } from '../server';
+import { INSTITUTIONS } from './institutions';
 
 export const TEACHER_ID = '00000000-0000-4000-9000-000000000001';
 
@@ -33,6 +34,10 @@ export function registerHandlers() {
   apiServer.handle('get', '/me', () => storedProfile);
   apiServer.handle('put', '/me', ({ body }) => {
     Object.assign(storedProfile, body);
+    if (body.institutionId !== undefined) {
+      storedProfile.institution =
+        INSTITUTIONS.find(({ id }) => id === body.institutionId) ?? null;
+    }
     storedProfile.isProfileComplete = Boolean(
       storedProfile.fullName && storedProfile.specialty,
     );
