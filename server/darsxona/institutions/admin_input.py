@@ -14,13 +14,14 @@ from darsxona.institutions.search_keys import normalize_text
 MAX_TEXT_LENGTH = 200
 MAX_ALIAS_COUNT = 30
 ALIAS_SEPARATOR = "|"
+# Soft hyphens, zero-width spaces and direction marks, which text copied from the web carries.
+INVISIBLE_PATTERN = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]")
 HEX_COLOR_PATTERN = re.compile(r"#?([0-9A-F]{6})|#([0-9A-F]{3})")
 
 
 def clean_text(value: str) -> str:
     """Compose accents, drop zero-width characters and collapse whitespace."""
-    letters = (letter for letter in value if unicodedata.category(letter) != "Cf")
-    text = " ".join(unicodedata.normalize("NFC", "".join(letters)).split())
+    text = " ".join(unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", value)).split())
     if any(unicodedata.category(letter) in ("Cc", "Cs") or letter == "\ufffd" for letter in text):
         raise ValueError(f"{text[:40]!r} contains a control or undecodable character")
     if len(text) > MAX_TEXT_LENGTH:

@@ -162,3 +162,13 @@ def test_damaged_workbook_names_the_cause(run_command, tmp_path):
 
 def test_unknown_column_is_reported(import_text):
     assert "Ignored the unknown column 'phone'" in import_text("name,phone\nUfq,1\n").stderr
+
+
+@pytest.mark.parametrize(
+    ("cell", "expected"),
+    [("Ufq\u200b\u00a0maktabi", "Ufq maktabi"), ("Ustoz 👩\u200d🏫", "Ustoz 👩\u200d🏫")],
+)
+def test_only_invisible_characters_are_removed(import_text, list_rows, cell, expected):
+    import_text(f"name\n{cell}\n")
+
+    assert list_rows() == [(expected, None, None)]

@@ -61,7 +61,7 @@ it('shows no default branding while the first profile loads', async () => {
 
   await renderApp();
 
-  expect(screen.queryByText('Darsxona')).toBeNull();
+  expect(screen.queryByText('Darsxona')).not.toBeOnTheScreen();
 });
 
 describe('on a cold start without the server', () => {
@@ -84,7 +84,7 @@ describe('on a cold start without the server', () => {
   });
 
   it('removes the launch branding within a second', async () => {
-    await waitFor(() => expect(queryLaunchBranding()).toBeNull(), {
+    await waitFor(() => expect(queryLaunchBranding()).not.toBeOnTheScreen(), {
       timeout: 1000,
     });
   });

@@ -55,7 +55,9 @@ it('searches from the first character', async () => {
   await user.type(screen.getByLabelText('Nomi yoki shahri'), 'Z');
 
   await waitFor(() =>
-    expect(screen.queryByRole('radio', { name: TEAL_OPTION })).toBeNull(),
+    expect(
+      screen.queryByRole('radio', { name: TEAL_OPTION }),
+    ).not.toBeOnTheScreen(),
   );
   expect(await findOption(BLUE_OPTION)).toBeVisible();
 });

@@ -19,7 +19,7 @@ import {
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { showErrorToast } from '../../i18n/errors';
 import type { RootScreenProps } from '../../navigation/types';
-import { ApiError } from '../../services/api/ApiError';
+import { hasErrorCode } from '../../services/api/ApiError';
 import { requireOnline } from '../../services/requireOnline';
 import { showToast } from '../../store/toast';
 import { sizes, spacing, ThemeProvider } from '../../theme';
@@ -46,7 +46,7 @@ export function InstitutionPickerScreen({
   }
 
   function handleSaveError(error: Error): void {
-    if (error instanceof ApiError && error.code === 'not_found') {
+    if (hasErrorCode(error, 'not_found')) {
       showToast(t('institutions.unavailable'), 'error');
       setSelection(undefined);
       void invalidateInstitutions();
