@@ -7,11 +7,12 @@ from dataclasses import dataclass, field
 from pathlib import Path
 from zipfile import BadZipFile
 
-import charset_normalizer
 import openpyxl
+from openpyxl.worksheet.worksheet import Worksheet
 
 from darsxona.institutions.errors import InstitutionError
 from darsxona.institutions.search_keys import normalize_text
+from darsxona.text_decoding import decode_text_file
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 # On a tie the first wins. In a file of one column, a comma is then part of the name.
@@ -51,12 +52,10 @@ def count_known_columns(cells: Cells) -> int:
 
 
 def read_csv_rows(path: Path) -> Iterator[tuple[str, Cells]]:
-    decoded = charset_normalizer.from_bytes(
-        path.read_bytes(), cp_isolation=["utf_8", "utf_16", "cp1251"], threshold=1
-    ).best()
-    if decoded is None:
+    text = decode_text_file(path.read_bytes())
+    if text is None:
         raise InstitutionError(f"{path} is not UTF-8, UTF-16 or Windows-1251 text.")
-    lines = io.StringIO(str(decoded), newline="").readlines()
+    lines = io.StringIO(text, newline="").readlines()
     for header_index, line in enumerate(lines):
         column_counts = {
             delimiter: count_known_columns(line.split(delimiter)) for delimiter in DELIMITERS
@@ -78,22 +77,22 @@ def read_csv_rows(path: Path) -> Iterator[tuple[str, Cells]]:
         return
 
 
-def read_xlsx_sheets(path: Path) -> list[list[tuple[str, Cells]]]:
+def read_sheet_rows(sheet: Worksheet) -> Iterator[tuple[str, Cells]]:
+    rows = [["" if value is None else str(value) for value in values] for values in sheet.values]
+    # A cell that is merged downwards, typically a city, applies to each of its rows.
+    for merged in sheet.merged_cells.ranges:
+        for row in rows[merged.min_row : merged.max_row]:
+            row[merged.min_col - 1] = rows[merged.min_row - 1][merged.min_col - 1]
+    for row_number, cells in enumerate(rows, start=1):
+        yield f"sheet {sheet.title!r}, row {row_number}", cells
+
+
+def read_visible_sheets(path: Path) -> list[Worksheet]:
     try:
         workbook = openpyxl.load_workbook(path, data_only=True)
     except (BadZipFile, OSError, KeyError, ValueError, SyntaxError) as error:
         raise InstitutionError(f"{path} is not an XLSX workbook: {error}") from error
-    sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-    return [
-        [
-            (
-                f"sheet {sheet.title!r}, row {row_number}",
-                ["" if value is None else str(value) for value in values],
-            )
-            for row_number, values in enumerate(sheet.values, start=1)
-        ]
-        for sheet in sheets
-    ]
+    return [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
 
 
 def add_rows(table: ImportTable, rows: Iterator[tuple[str, Cells]]) -> None:
@@ -118,7 +117,8 @@ def add_rows(table: ImportTable, rows: Iterator[tuple[str, Cells]]) -> None:
             table.problems[location] = (
                 f"{extra_cells[0]!r} is beyond the last column; quote a cell that has the delimiter"
             )
-        if (values or extra_cells) and cells != headings:
+        is_repeated_header = map_columns([values.get("name", "")]) == ["name"]
+        if (values or extra_cells) and not is_repeated_header:
             table.rows[location] = values
 
 
@@ -129,8 +129,8 @@ def read_import_file(path: Path) -> ImportTable:
     if path.suffix.lower() in (".xls", ".ods", ".numbers"):
         raise InstitutionError(f"{path} is not CSV or XLSX. Save it in one of those formats.")
     if path.suffix.lower() == ".xlsx":
-        for sheet_rows in read_xlsx_sheets(path):
-            add_rows(table, iter(sheet_rows))
+        for sheet in read_visible_sheets(path):
+            add_rows(table, read_sheet_rows(sheet))
     else:
         add_rows(table, read_csv_rows(path))
     if not table.rows:

@@ -4,8 +4,6 @@ import re
 import unicodedata
 from pathlib import PurePath
 
-from charset_normalizer import from_bytes
-
 from darsxona.course_tests.schemas import MAX_QUESTION_COUNT, MIN_OPTION_COUNT
 from darsxona.errors import InvalidInputError, TooLargeError
 from darsxona.question_imports.formats.hemis import parse_hemis
@@ -18,9 +16,8 @@ from darsxona.question_imports.parsed import Line, ParsedBank
 from darsxona.question_imports.report import build_report
 from darsxona.question_imports.schemas import QuestionImportResponse
 from darsxona.question_imports.word.document import read_document
+from darsxona.text_decoding import decode_text_file
 
-# In order of precedence: UTF-8 bytes are also valid, but meaningless, Windows-1251.
-TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1251"]
 INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u2060\ufeff\ud800-\udfff]"
 )
@@ -73,11 +70,11 @@ def import_text(text: str) -> QuestionImportResponse:
 
 
 def decode_text(content: bytes) -> str:
-    matches = from_bytes(content, cp_isolation=TEXT_ENCODINGS, threshold=1.0)
-    if not matches:
+    text = decode_text_file(content)
+    if text is None:
         message = "The file is not text in UTF-8, UTF-16 or Windows-1251."
         raise InvalidInputError("unreadable_question_file", message)
-    return str(min(matches, key=lambda match: TEXT_ENCODINGS.index(match.encoding)))
+    return text
 
 
 def import_file(file_name: str, content: bytes) -> QuestionImportResponse:

@@ -172,3 +172,15 @@ def test_only_invisible_characters_are_removed(import_text, list_rows, cell, exp
     import_text(f"name\n{cell}\n")
 
     assert list_rows() == [(expected, None, None)]
+
+
+def test_merged_city_applies_to_each_of_its_rows(run_command, list_rows, tmp_path):
+    workbook = openpyxl.Workbook()
+    for cells in (["city", "name"], ["Xiva", "1-maktab"], [None, "2-maktab"]):
+        workbook.active.append(cells)
+    workbook.active.merge_cells("A2:A3")
+    workbook.save(tmp_path / "institutions.xlsx")
+
+    run_command("import", tmp_path / "institutions.xlsx")
+
+    assert list_rows() == [("1-maktab", "Xiva", None), ("2-maktab", "Xiva", None)]

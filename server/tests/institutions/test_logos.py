@@ -184,3 +184,12 @@ def test_svg_with_an_external_entity_is_rejected(process_svg, tmp_path):
 
     with pytest.raises(InstitutionError, match="undefined entity"):
         process_svg('<text y="50">&text;</text>', prolog=prolog)
+
+
+def test_svg_with_a_white_background_gets_no_backdrop(process_svg):
+    background = '<rect width="333" height="77.7" fill="white"/>'
+    ellipse = f'<ellipse cx="100" cy="40" rx="60" ry="30" fill="{TEAL}"/>'
+
+    logo = process_svg(background + ellipse, 'viewBox="0 0 333 77.7"')
+
+    assert get_aspect_ratio(logo) == pytest.approx(2, rel=0.02)

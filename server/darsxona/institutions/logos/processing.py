@@ -28,44 +28,54 @@ class Logo:
     color: str | None
 
 
-def build_mask(channel: Image.Image, threshold: int) -> Image.Image:
-    return channel.point(lambda value: 255 if value > threshold else 0)
+def build_mask(image: Image.Image, threshold: int) -> Image.Image:
+    return image.point(lambda value: 255 if value > threshold else 0)
 
 
 def count_pixels(mask: Image.Image) -> int:
     return mask.histogram()[255]
 
 
-def trim_solid_margins(image: Image.Image) -> Image.Image | None:
-    """Crop the opaque `image` to what differs from its corners. Return None if it is blank."""
+def has_transparency(image: Image.Image) -> bool:
+    return any(image.getchannel("A").histogram()[: NOISE_LEVEL + 1])
+
+
+def has_white_background(image: Image.Image) -> bool:
+    corner_color = image.crop((0, 0, 1, 1)).convert("RGB").tobytes()
+    return min(corner_color) >= 255 - NOISE_LEVEL and not has_transparency(image)
+
+
+def find_content_box(image: Image.Image) -> tuple[int, int, int, int] | None:
+    """Return the bounds of the pixels whose colour differs from the top left corner's."""
     rgb = image.convert("RGB")
     background = Image.new("RGB", rgb.size, rgb.getpixel((0, 0)))
-    red, green, blue = ImageChops.difference(rgb, background).split()
-    content_mask = build_mask(ImageChops.lighter(ImageChops.lighter(red, green), blue), NOISE_LEVEL)
-    is_white = min(background.crop((0, 0, 1, 1)).tobytes()) >= 255 - NOISE_LEVEL
-    box = content_mask.getbbox()
-    if box is None:
-        return None if is_white else image
-    if is_white:
-        return image.crop(box)
-    left, top, right, bottom = box
-    if left == 0 or top == 0 or right == image.width or bottom == image.height:
+    return build_mask(ImageChops.difference(rgb, background), NOISE_LEVEL).getbbox()
+
+
+def trim_colored_margins(image: Image.Image) -> Image.Image:
+    """Reduce a solid background to a padding."""
+    left, top, right, bottom = find_content_box(image) or (0, 0, *image.size)
+    padding = round(max(right - left, bottom - top) * BACKGROUND_PADDING_SHARE)
+    margins = (left, top, image.width - right, image.height - bottom)
+    if min(margins) == 0:
         # The corner's colour does not surround the content, so it is part of the design.
         return image
-    padding = round(max(right - left, bottom - top) * BACKGROUND_PADDING_SHARE)
-    horizontal, vertical = (
-        min(padding, left, image.width - right),
-        min(padding, top, image.height - bottom),
-    )
+    horizontal, vertical = min(padding, *margins[0::2]), min(padding, *margins[1::2])
     return image.crop((left - horizontal, top - vertical, right + horizontal, bottom + vertical))
 
 
-def trim_margins(image: Image.Image) -> Image.Image | None:
-    visible_mask = build_mask(image.getchannel("A"), NOISE_LEVEL)
-    if count_pixels(visible_mask) == image.width * image.height:
-        return trim_solid_margins(image)
-    box = visible_mask.getbbox()
-    return image.crop(box) if box else None
+def trim_margins(source: Image.Image) -> tuple[Image.Image, bool] | None:
+    """Return the trimmed image and whether it has its own background, or None if it is blank."""
+    visible_box = build_mask(source.getchannel("A"), NOISE_LEVEL).getbbox()
+    if visible_box is None:
+        return None
+    image = source.crop(visible_box)
+    is_on_white = has_white_background(image)
+    if is_on_white and (content_box := find_content_box(image)):
+        return image.crop(content_box), True
+    if has_transparency(source):
+        return image, False
+    return None if is_on_white else (trim_colored_margins(image), True)
 
 
 def fit_image(image: Image.Image, size: int) -> Image.Image:
@@ -94,14 +104,13 @@ def add_backdrop(image: Image.Image) -> Image.Image:
 
 
 def process_logo(path: Path) -> Logo:
-    source = read_logo_image(path)
-    trimmed = trim_margins(source)
-    if trimmed is None:
+    trim_result = trim_margins(read_logo_image(path))
+    if trim_result is None:
         raise InstitutionError(f"{path} is blank")
+    trimmed, has_background = trim_result
     image = fit_image(trimmed, LOGO_SIZE)
     color = find_dominant_color(image)
-    has_transparency = source.getchannel("A").getextrema() != (255, 255)
-    if has_transparency and has_light_outline(image):
+    if not has_background and has_light_outline(image):
         image = add_backdrop(trimmed)
     output = io.BytesIO()
     # A generated ICC profile has a timestamp, which would change the hash of an unchanged logo.
