@@ -19,6 +19,8 @@ export interface BrandColors {
 // Above WCAG's 4.5, because colord rounds luminance to two decimal places.
 const MINIMUM_CONTRAST = 4.75;
 const LIGHTNESS_STEP = 0.01;
+const AMBER_HUE = 42;
+const MAX_YELLOW_HUE = 66;
 const DEFAULT_LIGHT_BRAND = {
   brandWash: '#FFEC8A',
   brandSurface: '#FFF7CC',
@@ -50,23 +52,31 @@ export function deriveBrandColors(
 ): BrandColors {
   const base = colord(color ?? palette.gold);
   const { h, s, l } = base.toHsl();
+  // Yellow turns olive when it is darkened or desaturated, so its dark tones are amber.
+  const isYellow = h > AMBER_HUE && h <= MAX_YELLOW_HUE;
   const createTone = (maxSaturation: number, lightness: number): Colord =>
-    colord({ h, s: Math.min(s, maxSaturation), l: lightness });
+    colord({
+      h: isYellow && lightness < 50 ? AMBER_HUE : h,
+      s: Math.min(s, maxSaturation),
+      l: lightness,
+    });
 
   const backgroundDirection = isDark ? 'darken' : 'lighten';
   const textColors = [palette.text, palette.textSecondary];
   const brandWash = adjustForContrast(
-    isDark ? createTone(50, 15) : createTone(75, 82),
+    isDark ? createTone(50, 15) : createTone(isYellow ? 100 : 62, 82),
     backgroundDirection,
     textColors,
   );
   const brandSurface = adjustForContrast(
-    isDark ? createTone(40, 18) : createTone(70, 92),
+    isDark ? createTone(40, 18) : createTone(isYellow ? 100 : 60, 92),
     backgroundDirection,
     textColors,
   );
   const brand = adjustForContrast(
-    isDark ? createTone(80, Math.max(l, 58)) : createTone(90, Math.min(l, 42)),
+    isDark
+      ? createTone(isYellow ? 100 : 64, Math.max(l, 58))
+      : createTone(90, Math.min(l, 42)),
     isDark ? 'lighten' : 'darken',
     [brandWash, brandSurface, palette.background, palette.card, palette.fill],
   );

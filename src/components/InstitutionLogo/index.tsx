@@ -88,6 +88,9 @@ const useStyles = createStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  initialsTile: { backgroundColor: colors.brandSurface },
+  initialsTile: {
+    backgroundColor: colors.brandSurface,
+    borderColor: colors.brandWash,
+  },
   initials: { fontFamily: fonts.bold, color: colors.brand },
 }));

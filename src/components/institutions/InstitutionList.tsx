@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  useInstitutionSearch,
+  type InstitutionSearch,
   type Institution,
 } from '../../hooks/queries/institutions';
 import { spacing } from '../../theme';
@@ -16,19 +16,20 @@ import { InstitutionOption } from './InstitutionOption';
 import { MissingInstitutionCard } from './MissingInstitutionCard';
 
 export interface InstitutionListProps {
+  search: InstitutionSearch;
   searchText: string;
   selectedId: string | null;
   onSelect(institution: Institution | null): void;
 }
 
 export function InstitutionList({
+  search,
   searchText,
   selectedId,
   onSelect,
 }: InstitutionListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Institution>>(null);
-  const search = useInstitutionSearch(searchText);
   const { data, error, refetch, hasNextPage, isFetchNextPageError } = search;
 
   useEffect(() => {

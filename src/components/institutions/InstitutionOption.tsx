@@ -43,9 +43,7 @@ export function InstitutionOption({
       )}
       {/* The name is never truncated: branches of one university differ in their last words. */}
       <View style={styles.text}>
-        <AppText variant="rowTitle" weight="medium">
-          {name}
-        </AppText>
+        <AppText weight="medium">{name}</AppText>
         {institution?.city ? (
           <AppText variant="caption" color="textSecondary">
             {institution.city}
@@ -66,7 +64,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
   selectedRow: { backgroundColor: colors.brandSurface },

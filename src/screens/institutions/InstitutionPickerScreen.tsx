@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import {
   invalidateInstitutions,
+  useInstitutionSearch,
   type Institution,
 } from '../../hooks/queries/institutions';
 import {
@@ -35,6 +36,7 @@ export function InstitutionPickerScreen({
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
+  const search = useInstitutionSearch(searchText);
   // Undefined until a row is tapped. Null is an independent teacher.
   const [selection, setSelection] = useState<Institution | null>();
   const previewed =
@@ -85,7 +87,9 @@ export function InstitutionPickerScreen({
         }
       >
         <View style={styles.controls}>
-          {!isKeyboardVisible && <BrandPreview institution={previewed} />}
+          {!isKeyboardVisible && !search.isLoadingError && (
+            <BrandPreview institution={previewed} />
+          )}
           <SearchField
             label={t('institutions.search')}
             value={typedText}
@@ -93,6 +97,7 @@ export function InstitutionPickerScreen({
           />
         </View>
         <InstitutionList
+          search={search}
           searchText={searchText}
           selectedId={previewed?.id ?? null}
           onSelect={selectInstitution}
