@@ -1,4 +1,4 @@
-"""Production entry point of gunicorn (`wsgi:app`), Celery (`-A wsgi`) and the Flask CLI."""
+"""Production entry point: `wsgi:app` for gunicorn and the Flask CLI, `wsgi:celery` for Celery."""
 
 from pydantic import ValidationError
 
@@ -6,6 +6,7 @@ from darsxona.app import create_app
 from darsxona.auth.code_sender import create_gateway_sender
 from darsxona.config import Settings
 from darsxona.jobs import celery
+from darsxona.request_log import configure_logging
 
 __all__ = ["app", "celery"]
 
@@ -15,4 +16,5 @@ except ValidationError as error:
     problems = (f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors())
     raise SystemExit("Invalid settings:\n" + "\n".join(problems)) from None
 
+configure_logging()
 app = create_app(settings, create_gateway_sender(settings))

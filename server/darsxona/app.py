@@ -17,6 +17,7 @@ from darsxona.extensions import REDIS_TIMEOUT_OPTIONS, db, jwt, limiter, migrate
 from darsxona.features import register_features
 from darsxona.jobs import configure_celery
 from darsxona.realtime.server import configure_socket_server
+from darsxona.request_log import register_request_log
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 1024 * 1024
@@ -53,6 +54,7 @@ def create_app(settings: Settings, code_sender: CodeSender | None) -> ApiApplica
         ),
     )
 
+    register_request_log(app)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     jwt.init_app(app)

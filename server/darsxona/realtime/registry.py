@@ -11,6 +11,7 @@ from pydantic.json_schema import JsonSchemaMode, models_json_schema
 from darsxona.auth.sessions import Account, authenticate_token
 from darsxona.errors import convert_exception, convert_validation_error
 from darsxona.extensions import socketio
+from darsxona.request_log import assign_request_id
 
 PayloadType = TypeVar("PayloadType", bound=BaseModel)
 ResultType = TypeVar("ResultType", bound=BaseModel)
@@ -45,6 +46,7 @@ def register_client_event(
 
     def register_handler(handler: Callable[[Account, PayloadType], ResultType]) -> None:
         def handle_event(payload: object = None, *_: object) -> dict[str, Any]:
+            assign_request_id()
             try:
                 account = authenticate_token(session["token"])
                 result = handler(account, parse_payload(payload_schema, payload))
