@@ -9,7 +9,9 @@ import {
 import { showErrorToast } from '../../i18n/errors';
 import { requireOnline } from '../../services/requireOnline';
 import { requestConfirmation } from '../../store/confirmation';
+import { useUnsentMessageCount } from '../../store/outbox';
 import { showToast } from '../../store/toast';
+import { useUnfinishedUploadCount } from '../../store/uploads';
 import { Card, Divider } from '../Card';
 import { ListRow } from '../ListRow';
 
@@ -17,11 +19,20 @@ export function AccountActions(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOutMutation();
   const accountDeletion = useAccountDeletionMutation();
+  const messageCount = useUnsentMessageCount();
+  const uploadCount = useUnfinishedUploadCount();
 
   async function confirmSignOut(): Promise<void> {
+    const warnings = [
+      messageCount > 0 &&
+        t('settings.signOut.unsentMessages', { total: messageCount }),
+      uploadCount > 0 &&
+        t('settings.signOut.unfinishedUploads', { total: uploadCount }),
+      t('settings.signOut.message'),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
-      message: t('settings.signOut.message'),
+      message: warnings.filter(Boolean).join('\n'),
       confirmLabel: t('settings.signOut.action'),
       isDestructive: true,
     });
