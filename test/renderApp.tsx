@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import {
   act,
   render,
@@ -61,5 +62,7 @@ export async function openScreen<Name extends keyof RootRoutes>(
   name: Name,
   params?: RootRoutes[Name],
 ) {
-  await act(async () => navigationRef.navigate({ name, params } as never));
+  await act(async () =>
+    navigationRef.dispatch(CommonActions.navigate(name, params)),
+  );
 }
