@@ -2,11 +2,7 @@ import type { Page } from '@playwright/test';
 import { sendRequest } from './accounts';
 import { expect, pressButton } from './app';
 
-export async function enterSentCode(
-  page: Page,
-  contact: string,
-  label = 'Tasdiqlash kodi',
-): Promise<void> {
+export async function waitForSentCode(contact: string): Promise<string> {
   let code = '';
   await expect(async () => {
     ({ code } = await sendRequest<{ code: string }>(
@@ -14,7 +10,15 @@ export async function enterSentCode(
       `/dev/codes?contact=${encodeURIComponent(contact)}`,
     ));
   }).toPass();
-  await page.getByLabel(label).fill(code);
+  return code;
+}
+
+export async function enterSentCode(
+  page: Page,
+  contact: string,
+  label = 'Tasdiqlash kodi',
+): Promise<void> {
+  await page.getByLabel(label).fill(await waitForSentCode(contact));
 }
 
 /** Signs in from the Welcome screen with the code that the SMTP sink received. */
