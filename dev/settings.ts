@@ -8,10 +8,15 @@ export const SETTING_PREFIX = 'dev:';
 
 interface Settings {
   airplaneMode: boolean;
+  poorConnection: boolean;
   deniedPermissions: PermissionName[];
 }
 
-const DEFAULTS: Settings = { airplaneMode: false, deniedPermissions: [] };
+const DEFAULTS: Settings = {
+  airplaneMode: false,
+  poorConnection: false,
+  deniedPermissions: [],
+};
 
 export function getSetting<Name extends keyof Settings>(
   name: Name,

@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../src/device';
 import { createSocketPushGateway } from '../../src/device/native/pushGateway';
 import { API_URL } from '../settings';
 import { audio } from './audio';
+import { callMedia } from './callMedia';
 import { contacts } from './contacts';
 import { files } from './files';
 import { permissions } from './permissions';
@@ -15,6 +16,7 @@ export const browserServices: DeviceServices = {
   apiUrl: API_URL,
   generateId: () => crypto.randomUUID(),
   audio,
+  callMedia,
   connectivity,
   contacts,
   files,

@@ -2,11 +2,13 @@ import dayjs from 'dayjs';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import type {
+  CallVideoProps,
   ContentViewProps,
   DateTimePickerProps,
   ImageViewProps,
   NativeViews,
 } from '../../src/device/views';
+import { StreamVideo } from './StreamVideo';
 import { IMAGE_CACHE } from './files';
 
 const FILL = {
@@ -169,7 +171,22 @@ function DateTimePicker({
   );
 }
 
+function CallVideo(props: CallVideoProps): ReactElement {
+  const scale = props.isMirrored ? '-1 1' : undefined;
+  const style = { ...FILL, objectFit: 'cover', scale } as const;
+  return (
+    <View style={props.style}>
+      <StreamVideo
+        stream={props.stream}
+        label={props.accessibilityLabel}
+        style={style}
+      />
+    </View>
+  );
+}
+
 export const views: NativeViews = {
+  CallVideo,
   Image,
   Video,
   Pdf,

@@ -19,6 +19,7 @@ export function PhoneSection({
   onRestart,
 }: PhoneSectionProps): ReactElement {
   const [isOffline, setIsOffline] = useState(getSetting('airplaneMode'));
+  const [isPoor, setIsPoor] = useState(getSetting('poorConnection'));
   const [deniedNames, setDeniedNames] = useState(
     getSetting('deniedPermissions'),
   );
@@ -26,6 +27,11 @@ export function PhoneSection({
   function setAirplaneMode(isOn: boolean): void {
     setIsOffline(isOn);
     setSetting('airplaneMode', isOn);
+  }
+
+  function setPoorConnection(isOn: boolean): void {
+    setIsPoor(isOn);
+    setSetting('poorConnection', isOn);
   }
 
   function setDenied(name: PermissionName, isDenied: boolean): void {
@@ -42,6 +48,11 @@ export function PhoneSection({
         label="Airplane mode"
         isOn={isOffline}
         onChange={setAirplaneMode}
+      />
+      <Toggle
+        label="Poor call connection"
+        isOn={isPoor}
+        onChange={setPoorConnection}
       />
       {PERMISSION_NAMES.map(name => (
         <Toggle

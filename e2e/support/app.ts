@@ -85,6 +85,11 @@ export function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
   return setDevSetting(page, 'dev:airplaneMode', isOn);
 }
 
+/** Makes a call's statistics report a long round-trip time. */
+export function setPoorConnection(page: Page, isOn: boolean): Promise<void> {
+  return setDevSetting(page, 'dev:poorConnection', isOn);
+}
+
 export function denyPermissions(
   page: Page,
   ...names: PermissionName[]

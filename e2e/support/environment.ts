@@ -19,6 +19,7 @@ export const browserOptions = {
   args: [
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
+    '--allow-loopback-in-peer-connection',
     '--disable-quic',
   ],
 };

@@ -1,3 +1,4 @@
+import type { CallMedia } from './callMedia';
 import type { Contacts } from './contacts';
 import type { Files } from './files';
 import type { Permissions } from './permissions';
@@ -16,6 +17,7 @@ export interface DeviceServices {
   /** Returns a random UUID. */
   generateId(): string;
   audio: Audio;
+  callMedia: CallMedia;
   connectivity: Connectivity;
   contacts: Contacts;
   files: Files;

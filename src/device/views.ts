@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { ImageStyle, StyleProp, ViewStyle } from 'react-native';
+import type { CallStream } from './callMedia';
 
 export interface ImageViewProps {
   /** The image is cached on disk under the URL without its query string, which holds the signature. */
@@ -31,7 +32,18 @@ export interface DateTimePickerProps {
   onClose(): void;
 }
 
+export interface CallVideoProps {
+  stream: CallStream;
+  isMirrored?: boolean;
+  /** Draws this video above another one. Android orders video surfaces separately from views. */
+  isOverlay?: boolean;
+  style?: StyleProp<ViewStyle>;
+  accessibilityLabel: string;
+}
+
 export interface NativeViews {
+  /** Fills its bounds with the stream's video, cropping it. */
+  CallVideo: ComponentType<CallVideoProps>;
   Image: ComponentType<ImageViewProps>;
   /** A player with the system's controls. */
   Video: ComponentType<ContentViewProps>;

@@ -2,6 +2,7 @@
 import { jest } from '@jest/globals';
 import type { DeviceServices } from '../../src/device';
 import { createFakeAudio } from './audio';
+import { createFakeCallMedia } from './callMedia';
 import { createFakeFiles } from './files';
 import { createFakeSecureStorage, createFakeStorage } from './storage';
 import {
@@ -24,6 +25,7 @@ export function createFakeDevice() {
     generateId: () =>
       `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
     audio: createFakeAudio(),
+    callMedia: createFakeCallMedia(),
     connectivity: createFakeConnectivity(),
     contacts: {
       list: jest.fn<DeviceServices['contacts']['list']>(async () => []),

@@ -10,6 +10,7 @@ function createFakeView<Props extends object>(
 }
 
 export const fakeViews: NativeViews = {
+  CallVideo: createFakeView('native-call-video'),
   Image: createFakeView('native-image'),
   Video: createFakeView('native-video'),
   Pdf: createFakeView('native-pdf'),

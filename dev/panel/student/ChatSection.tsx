@@ -6,7 +6,7 @@ import { ChatMessages } from './ChatMessages';
 import { RecordVoiceButton } from './RecordVoiceButton';
 import { useStudent } from './StudentContext';
 import { emitStudentEvent, useStudentSocket } from './studentSocket';
-import { useStudentCourses } from './useStudentCourses';
+import { useStudentTeachers } from './useStudentCourses';
 
 type MessageContent = Omit<
   Schemas['MessageSendRequest'],
@@ -116,16 +116,11 @@ function TeacherChat({ teacherId }: { teacherId: string }): ReactElement {
 
 /** One conversation for each teacher of the student's active courses. */
 export function ChatSection(): ReactElement {
-  const courses = useStudentCourses().data ?? [];
-  const teacherIds = new Set(
-    courses
-      .filter(course => course.status === 'active')
-      .map(course => course.teacher.id),
-  );
+  const teachers = useStudentTeachers();
   return (
     <>
-      {[...teacherIds].map(teacherId => (
-        <TeacherChat key={teacherId} teacherId={teacherId} />
+      {teachers.map(({ id }) => (
+        <TeacherChat key={id} teacherId={id} />
       ))}
     </>
   );

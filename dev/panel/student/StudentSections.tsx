@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { Schemas } from '../../../src/services/api/types';
 import { createApiClient, createSession } from '../api';
 import { Section } from '../Section';
+import { CallSection } from './CallSection';
 import { ChatSection } from './ChatSection';
 import { CoursesSection } from './CoursesSection';
 import { type SimulatedStudent, StudentContext } from './StudentContext';
@@ -57,6 +58,7 @@ export function StudentSections(): ReactElement {
         <StudentContext.Provider key={student.accountId} value={student}>
           <CoursesSection />
           <ChatSection />
+          <CallSection />
           <TestsSection />
         </StudentContext.Provider>
       )}

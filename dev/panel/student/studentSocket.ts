@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { io, type Socket } from 'socket.io-client';
+import { ApiError } from '../../../src/services/api/ApiError';
 import type { Schemas } from '../../../src/services/api/types';
 import { API_URL } from '../../settings';
 import { useStudent } from './StudentContext';
@@ -35,7 +36,7 @@ export async function emitStudentEvent<Name extends keyof ClientEvents>(
     .timeout(10_000)
     .emitWithAck(name, payload);
   if (error) {
-    throw new Error(error.message);
+    throw new ApiError(error);
   }
   return data;
 }

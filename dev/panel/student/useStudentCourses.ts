@@ -17,3 +17,11 @@ export function useStudentCourses(): UseQueryResult<
     refetchInterval: POLL_INTERVAL_MS,
   });
 }
+
+/** Returns each teacher of the student's active courses once. */
+export function useStudentTeachers(): Schemas['StudentCourseResponse']['teacher'][] {
+  const entries = (useStudentCourses().data ?? [])
+    .filter(course => course.status === 'active')
+    .map(({ teacher }) => [teacher.id, teacher] as const);
+  return [...new Map(entries).values()];
+}

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCall } from '../../store/call';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -18,6 +19,8 @@ export interface SheetProps {
   onClose(): void;
   /** Called after the closing animation. iOS can present another modal or a picker only then. */
   onHidden?: () => void;
+  /** Other sheets are hidden during a call, because a modal would cover the call screen. */
+  isAboveCall?: boolean;
   children: ReactNode;
 }
 
@@ -26,19 +29,21 @@ export function Sheet({
   title,
   onClose,
   onHidden,
+  isAboveCall = false,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  const isSuspended = useCall(state => state.isScreenFocused && !isAboveCall);
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible && !isSuspended}
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalHide={() => !isVisible && onHidden?.()}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropTransitionInTiming={animationMs}

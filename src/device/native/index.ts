@@ -3,6 +3,7 @@ import Config from 'react-native-config';
 import type { DeviceServices } from '..';
 import { parseApiUrl } from './apiUrl';
 import { audio } from './audio';
+import { callMedia } from './callMedia';
 import { contacts } from './contacts';
 import { files } from './files';
 import { permissions } from './permissions';
@@ -17,6 +18,7 @@ export const nativeServices: DeviceServices = {
   apiUrl: parseApiUrl(Config.API_URL),
   generateId: uuid.v4,
   audio,
+  callMedia,
   connectivity,
   contacts,
   files,

@@ -1,4 +1,5 @@
 import type { NativeViews } from '../../views';
+import { CallVideo } from './CallVideo';
 import { DateTimePicker } from './DateTimePicker';
 import { Image } from './Image';
 import { Pdf } from './Pdf';
@@ -6,6 +7,7 @@ import { Video } from './Video';
 import { WebPage } from './WebPage';
 
 export const views: NativeViews = {
+  CallVideo,
   DateTimePicker,
   Image,
   Pdf,

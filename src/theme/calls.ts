@@ -1,0 +1,4 @@
+/** Translucent colours of the call screen, which is always dark. */
+export const callColors = {
+  ring: 'rgba(255, 255, 255, 0.06)',
+};
