@@ -2,10 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, radius, shadows, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+
+// Below this height the illustration shrinks, so that the action stays on screen.
+const SHORT_SCREEN_HEIGHT = 700;
 
 export interface EmptyStateProps {
   icon: LucideIcon;
@@ -26,9 +29,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <View style={styles.container}>
-      <View style={styles.disc}>
+      <View style={[styles.disc, isShortScreen && styles.smallDisc]}>
         <View style={[styles.plate, styles.tile]}>
           <Icon icon={icon} size={52} strokeWidth={1.75} />
         </View>
@@ -70,6 +74,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.round,
     backgroundColor: colors.brandSurface,
   },
+  smallDisc: { marginTop: -48, marginBottom: -28, transform: [{ scale: 0.6 }] },
   plate: {
     alignItems: 'center',
     justifyContent: 'center',

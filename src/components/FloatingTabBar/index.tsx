@@ -27,64 +27,72 @@ export function FloatingTabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const bottom = Math.max(insets.bottom, spacing.md);
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        isNarrow && styles.narrowBar,
-        { bottom: Math.max(insets.bottom, spacing.md) },
-      ]}
-    >
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const label = t(`common.tabs.${route.name as TabName}`);
-        const unreadCount = Number(
-          descriptors[route.key]?.options.tabBarBadge ?? 0,
-        );
-        const icon = icons[route.name];
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={
-              unreadCount > 0
-                ? t('common.unreadCount', { label, total: unreadCount })
-                : label
-            }
-            onPress={() => navigation.navigate(route.name, route.params)}
-            style={styles.tab}
-          >
-            <View style={isSelected ? styles.raisedIcon : styles.icon}>
-              {icon && (
-                <Icon
-                  icon={icon}
-                  size={22}
-                  color={isSelected ? 'onPrimary' : 'textSecondary'}
-                />
-              )}
-              <CountBadge
-                count={unreadCount}
-                style={isSelected ? styles.raisedBadge : styles.badge}
-              />
-            </View>
-            <AppText
-              variant="tab"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={1.1}
+    <>
+      <View style={[styles.backing, { height: bottom + sizes.tabBar / 2 }]} />
+      <View
+        role="tablist"
+        style={[styles.bar, isNarrow && styles.narrowBar, { bottom }]}
+      >
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const label = t(`common.tabs.${route.name as TabName}`);
+          const unreadCount = Number(
+            descriptors[route.key]?.options.tabBarBadge ?? 0,
+          );
+          const icon = icons[route.name];
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={
+                unreadCount > 0
+                  ? t('common.unreadCount', { label, total: unreadCount })
+                  : label
+              }
+              onPress={() => navigation.navigate(route.name, route.params)}
+              style={styles.tab}
             >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View style={isSelected ? styles.raisedIcon : styles.icon}>
+                {icon && (
+                  <Icon
+                    icon={icon}
+                    size={22}
+                    color={isSelected ? 'onPrimary' : 'textSecondary'}
+                  />
+                )}
+                <CountBadge
+                  count={unreadCount}
+                  style={isSelected ? styles.raisedBadge : styles.badge}
+                />
+              </View>
+              <AppText
+                variant="tab"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={1.1}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  // Hides the rows that scroll into the gap beneath the bar.
+  backing: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: sizes.gutter,
