@@ -57,7 +57,7 @@ export function useTestActions(test: TestSummary): TestAction[] {
     const isConfirmed = await requestConfirmation({
       title: t('tests.close.title'),
       message: t('tests.close.message'),
-      confirmLabel: t('common.actions.close'),
+      confirmLabel: t('tests.close.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
