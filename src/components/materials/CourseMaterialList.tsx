@@ -125,7 +125,7 @@ export function CourseMaterialList({
           <View style={styles.header}>
             <SectionHeader
               title={t('common.tabs.Materials')}
-              subtitle={summary}
+              subtitle={materials.length > 0 ? summary : undefined}
               action={
                 <Button
                   isCompact

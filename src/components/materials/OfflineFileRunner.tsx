@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useDevice } from '../../device/DeviceContext';
 import type { Files } from '../../device/files';
 import { useCourseListQuery } from '../../hooks/queries/courses';
@@ -13,6 +13,7 @@ import {
   useOfflineOwners,
   type OfflineFile,
 } from '../../store/offlineFiles';
+import { MountedTask } from './MountedTask';
 
 /** Lists the offline copies, and removes the temporary files of earlier sessions. */
 async function loadStoredFiles(files: Files): Promise<void> {
@@ -73,20 +74,6 @@ async function saveFile(
   }
 }
 
-/** Downloads one file for as long as it is mounted. */
-function ActiveDownload({ file }: { file: OfflineFile }): null {
-  const { files } = useDevice();
-  const start = useEffectEvent((signal: AbortSignal) =>
-    saveFile(files, file, signal),
-  );
-  useEffect(() => {
-    const controller = new AbortController();
-    void start(controller.signal);
-    return () => controller.abort();
-  }, []);
-  return null;
-}
-
 /** Keeps the device's offline files equal to those that owners list, one download at a time. */
 export function OfflineFileRunner(): ReactElement | null {
   const { files } = useDevice();
@@ -131,5 +118,10 @@ export function OfflineFileRunner(): ReactElement | null {
   const runningId = useDownloads(state => Object.keys(state.fractions)[0]);
   const nextFile =
     missingFiles.find(file => file.id === runningId) ?? missingFiles[0];
-  return nextFile ? <ActiveDownload key={nextFile.id} file={nextFile} /> : null;
+  return nextFile ? (
+    <MountedTask
+      key={nextFile.id}
+      run={signal => saveFile(files, nextFile, signal)}
+    />
+  ) : null;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { DeviceServices } from '../../device';
 import { useDevice } from '../../device/DeviceContext';
 import {
@@ -8,7 +8,11 @@ import {
 import { i18n } from '../../i18n';
 import { ApiError, getErrorCode } from '../../services/api/ApiError';
 import { api } from '../../services/api/client';
-import { getFileKey, removeExtension } from '../../services/media/fileTypes';
+import {
+  getFileKey,
+  hasPurpose,
+  removeExtension,
+} from '../../services/media/fileTypes';
 import { uploadMedia } from '../../services/media/upload';
 import { showToast } from '../../store/toast';
 import {
@@ -18,6 +22,7 @@ import {
   useUploadQueue,
   type Upload,
 } from '../../store/uploads';
+import { MountedTask } from './MountedTask';
 
 // With two, a long video does not hold back a small file.
 const MAX_CONCURRENT_UPLOADS = 2;
@@ -86,18 +91,19 @@ async function runUpload(
   }
 }
 
-/** Sends one upload for as long as it is mounted. */
-function ActiveUpload({ upload }: { upload: Upload }): null {
-  const device = useDevice();
-  const start = useEffectEvent((signal: AbortSignal) =>
-    runUpload(device, upload, signal),
+/** An app kill between a file operation and the queue's write leaves a file behind. */
+async function removeUnqueuedFiles({ files }: DeviceServices): Promise<void> {
+  const entries = await files.list();
+  const queuedKeys = useUploadQueue
+    .getState()
+    .uploads.map(upload => getFileKey('upload', upload));
+  await Promise.all(
+    entries
+      .filter(
+        ({ key }) => hasPurpose(key, 'upload') && !queuedKeys.includes(key),
+      )
+      .map(({ key }) => files.remove(key)),
   );
-  useEffect(() => {
-    const controller = new AbortController();
-    void start(controller.signal);
-    return () => controller.abort();
-  }, []);
-  return null;
 }
 
 /** Works through the upload queue for the whole session, whichever screen is open. */
@@ -116,7 +122,10 @@ export function UploadRunner(): ReactElement {
     }
   }, [cancelledUpload, device]);
 
-  useEffect(() => () => useUploadFractions.setState({}, true), []);
+  useEffect(() => {
+    void removeUnqueuedFiles(device);
+    return () => useUploadFractions.setState({}, true);
+  }, [device]);
 
   return (
     <>
@@ -124,7 +133,10 @@ export function UploadRunner(): ReactElement {
         .filter(({ state }) => state === 'uploading')
         .slice(0, MAX_CONCURRENT_UPLOADS)
         .map(upload => (
-          <ActiveUpload key={upload.id} upload={upload} />
+          <MountedTask
+            key={upload.id}
+            run={signal => runUpload(device, upload, signal)}
+          />
         ))}
     </>
   );

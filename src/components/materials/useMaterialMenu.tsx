@@ -17,6 +17,7 @@ import {
   getMaterialOwnerKey,
   removeOfflineMaterials,
   saveOfflineMaterials,
+  useMaterialOfflineProgress,
   useOfflineOwners,
 } from '../../store/offlineFiles';
 import { showToast } from '../../store/toast';
@@ -35,7 +36,9 @@ function useOfflineAction(material: Material | null): SheetAction[] {
   const { t } = useTranslation();
   const ownerKey = getMaterialOwnerKey(material?.id ?? '');
   const isSaved = useOfflineOwners(state => ownerKey in state.owners);
-  if (!material?.mediaId) {
+  const { status } = useMaterialOfflineProgress(material?.id);
+  const isSavedWithLesson = !isSaved && status !== 'none';
+  if (!material?.mediaId || isSavedWithLesson) {
     return [];
   }
   return [

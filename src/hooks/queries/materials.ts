@@ -72,7 +72,13 @@ async function applyChange(
   );
   void invalidateMaterials(material.courseId);
   if (material.lessonId) {
-    await queryClient.invalidateQueries({ queryKey: ['lessons'] });
+    // lessons.ts imports this module, so its keys cannot be imported here.
+    await queryClient.invalidateQueries({
+      queryKey: ['lessons'],
+      predicate: ({ queryKey }) =>
+        queryKey.includes(material.courseId) ||
+        queryKey.includes(material.lessonId),
+    });
   }
 }
 

@@ -72,7 +72,7 @@ it('keeps a file that a saved lesson also lists', async () => {
   await chooseMenuAction(session, 'Oflayn nusxani oʻchirish');
   await pressButton(session, /^Amallar: /);
 
-  await screen.findByText('Oflayn saqlash');
+  await screen.findByText('Nomini oʻzgartirish');
   expect(session.device.files.sizesByKey.size).toBe(1);
 });
 

@@ -2,14 +2,18 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addCourse } from '../../../test/api/handlers/courses';
 import { acceptChunks } from '../../../test/api/handlers/materials';
 import { apiServer } from '../../../test/api/server';
-import { createLocalFile, type FakeDevice } from '../../../test/device';
+import {
+  createFakeDevice,
+  createLocalFile,
+  type FakeDevice,
+} from '../../../test/device';
 import {
   addTextbooks,
   openMaterialsTab,
   pressButton,
   renderMaterialsTab,
 } from '../../../test/materials';
-import { restartApp } from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const BOOK = createLocalFile({
@@ -118,6 +122,15 @@ it('discards a cancelled upload on the device and the server', async () => {
     ),
   );
   expect(session.device.files.sizesByKey.size).toBe(0);
+});
+
+it('removes a stored file that is in no upload at launch', async () => {
+  const device = createFakeDevice();
+  device.files.sizesByKey.set('upload-media-1.mp4', 1024);
+
+  await renderApp({ device });
+
+  await waitFor(() => expect(device.files.sizesByKey.size).toBe(0));
 });
 
 it('names a file over the limit and uploads the others', async () => {
