@@ -21,6 +21,7 @@ const MINIMUM_CONTRAST = 4.75;
 const LIGHTNESS_STEP = 0.01;
 const AMBER_HUE = 42;
 const MAX_YELLOW_HUE = 66;
+const MAX_CYAN_HUE = 190;
 const DEFAULT_LIGHT_BRAND = {
   brandWash: '#FFEC8A',
   brandSurface: '#FFF7CC',
@@ -52,7 +53,9 @@ export function deriveBrandColors(
 ): BrandColors {
   const base = colord(color ?? palette.gold);
   const { h, s, l } = base.toHsl();
-  // Yellow turns olive when it is darkened or desaturated, so its dark tones are amber.
+  // Saturated light tones of green and cyan look fluorescent.
+  const isGreen = h > MAX_YELLOW_HUE && h <= MAX_CYAN_HUE;
+  // Yellow turns olive when it is darkened, so its dark tones are amber.
   const isYellow = h > AMBER_HUE && h <= MAX_YELLOW_HUE;
   const createTone = (maxSaturation: number, lightness: number): Colord =>
     colord({
@@ -64,18 +67,18 @@ export function deriveBrandColors(
   const backgroundDirection = isDark ? 'darken' : 'lighten';
   const textColors = [palette.text, palette.textSecondary];
   const brandWash = adjustForContrast(
-    isDark ? createTone(50, 15) : createTone(isYellow ? 100 : 62, 82),
+    isDark ? createTone(50, 15) : createTone(isGreen ? 58 : 100, 82),
     backgroundDirection,
     textColors,
   );
   const brandSurface = adjustForContrast(
-    isDark ? createTone(40, 18) : createTone(isYellow ? 100 : 60, 92),
+    isDark ? createTone(40, 18) : createTone(isGreen ? 56 : 90, 92),
     backgroundDirection,
     textColors,
   );
   const brand = adjustForContrast(
     isDark
-      ? createTone(isYellow ? 100 : 64, Math.max(l, 58))
+      ? createTone(isGreen ? 60 : 100, Math.max(l, 58))
       : createTone(90, Math.min(l, 42)),
     isDark ? 'lighten' : 'darken',
     [brandWash, brandSurface, palette.background, palette.card, palette.fill],

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProfileQuery } from '../../hooks/queries/profile';
 import { requireOnline } from '../../services/requireOnline';
 import { radius, sizes, spacing } from '../../theme';
@@ -13,13 +13,22 @@ import { InstitutionLogo } from '../InstitutionLogo';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { SkeletonBlock } from '../Skeleton';
 
+// The bar's width that the logo, chevron, bell and gaps take, and a title character's mean width.
+const RESERVED_WIDTH = 194;
+const CHARACTER_WIDTH = 8.4;
+
 /** The institution selector and the bell, at the top of Courses. */
 export function BrandBar(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: profile, isPending } = useProfileQuery();
   const institution = profile?.institution ?? null;
+  const title = institution?.name ?? t('common.appName');
   const caption = institution ? profile?.fullName : t('institutions.choose');
+  const { width, fontScale } = useWindowDimensions();
+  // A long name takes the caption's line instead of being truncated.
+  const isTitleLong =
+    title.length * CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
   return (
     <View style={styles.bar}>
       {isPending ? (
@@ -41,14 +50,18 @@ export function BrandBar(): ReactElement {
         >
           <InstitutionLogo institution={institution} size={44} />
           <View style={styles.text}>
-            <AppText variant="rowTitle" numberOfLines={1}>
-              {institution?.name ?? t('common.appName')}
+            <AppText
+              variant={isTitleLong ? 'label' : 'rowTitle'}
+              weight="semibold"
+              numberOfLines={isTitleLong ? 2 : 1}
+            >
+              {title}
             </AppText>
-            {caption ? (
+            {caption && !isTitleLong ? (
               <AppText
                 variant="caption"
                 color="textSecondary"
-                numberOfLines={1}
+                numberOfLines={institution ? 1 : undefined}
               >
                 {caption}
               </AppText>
