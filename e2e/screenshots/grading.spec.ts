@@ -99,7 +99,10 @@ defineScreenshots('rating', async ({ page, locale, t, capture }) => {
   await capture('rating-offline');
 
   await setAirplaneMode(page, false);
-  await page.getByRole('button', { name: /: \d,\d+$/ }).first().click();
+  await page
+    .getByRole('button', { name: /: \d,\d+$/ })
+    .first()
+    .click();
   await page
     .getByRole('button', { name: SEEDED_TITLES[locale].test })
     .or(findText(page, t('grading.student.notSubmitted')))
@@ -123,12 +126,20 @@ defineScreenshots('empty and loading results', async ({ page, t, capture }) => {
   await capture('test-results-empty');
 
   const otherTest = await publishTest(teacher, course, { title: 'Parabola' });
-  await stallRequests(page, /\/results$/);
+  const stopStalling = await stallRequests(page, /\/results$/);
   await page.reload();
   await openCourse(page, course.title, t('common.tabs.Tests'));
   await page.getByRole('button', { name: otherTest.title }).first().click();
   await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
   await capture('test-results-loading');
+
+  await stopStalling();
+  await failRequests(page, /\/results$/);
+  await page.reload();
+  await openCourse(page, course.title, t('common.tabs.Tests'));
+  await page.getByRole('button', { name: otherTest.title }).first().click();
+  await findText(page, t('grading.results.loadFailed')).waitFor();
+  await capture('test-results-error');
 });
 
 defineScreenshots('results with long text', async ({ page, t, capture }) => {

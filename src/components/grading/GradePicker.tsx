@@ -33,6 +33,9 @@ export function GradePicker({
             role="radio"
             aria-checked={isSelected}
             aria-label={t('grading.state.graded', { grade })}
+            accessibilityHint={
+              isSelected ? t('grading.review.clearGradeHint') : undefined
+            }
             onPress={() => onChange(isSelected ? null : grade)}
             style={[styles.grade, isSelected && styles.selected]}
           >
@@ -51,7 +54,13 @@ export function GradePicker({
 }
 
 const useStyles = createStyles(colors => ({
-  group: { flexDirection: 'row', gap: spacing.xs },
+  group: {
+    flexGrow: 1,
+    maxWidth: GRADES.length * (sizes.touchTarget + spacing.xs),
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 1,
+  },
   grade: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -154,9 +154,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    rowGap: spacing.xs,
+    gap: spacing.xs,
   },
-  label: { flex: 1, minWidth: 96 },
+  label: { flex: 1, minWidth: 80 },
   scoreControls: { flexDirection: 'row' },
   comment: { minHeight: 48, maxHeight: 92 },
 });

@@ -20,7 +20,9 @@ export function DistributionChart({
   rating: Rating;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, brandColor } = useTheme();
+  // Without an institution, `brand` is a brown that is meant for text.
+  const barColor = brandColor === null ? colors.gold : colors.brand;
   const buckets = rating.distribution;
   const maxCount = Math.max(...buckets.map(bucket => bucket.studentCount));
   const description = buckets
@@ -71,7 +73,7 @@ export function DistributionChart({
                     width="100%"
                     height={height}
                     rx={Math.min(6, height / 2)}
-                    fill={studentCount === 0 ? colors.border : colors.brand}
+                    fill={studentCount === 0 ? colors.border : barColor}
                     fillOpacity={
                       studentCount === 0 || studentCount === maxCount ? 1 : 0.45
                     }

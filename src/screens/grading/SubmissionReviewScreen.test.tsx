@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   addResults,
   addSubmission,
@@ -7,6 +7,7 @@ import {
 import { apiServer } from '../../../test/api/server';
 import { openScreen, renderApp } from '../../../test/renderApp';
 import type { Submission } from '../../hooks/queries/submissions';
+import { queryClient } from '../../services/queryClient';
 
 const getSentReviews = () =>
   apiServer.getRequestBodies('put', '/submissions/{id}/review');
@@ -122,6 +123,26 @@ it('asks before discarding an unsaved grade', async () => {
   await user.press(getButton('Orqaga'));
 
   expect(await screen.findByText('Oʻzgarishlar saqlanmagan')).toBeOnTheScreen();
+});
+
+it('does not navigate when a save ends after the teacher has left', async () => {
+  const submission = addSingleSubmission();
+  let respond = () => {};
+  apiServer.handle(
+    'put',
+    '/submissions/{id}/review',
+    () =>
+      new Promise<Submission>(resolve => (respond = () => resolve(submission))),
+  );
+  const { user, save } = await openReview(submission);
+  await save();
+  await user.press(getButton('Orqaga'));
+  await openScreen('TestResults', { testId: submission.testId });
+
+  await act(async () => respond());
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+  expect(await screen.findByText('Topshirdi')).toBeOnTheScreen();
 });
 
 describe('Save and next', () => {

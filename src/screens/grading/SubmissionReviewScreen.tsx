@@ -52,6 +52,9 @@ export function SubmissionReviewScreen({
 
   function showNextSubmission(): void {
     lastSaveTime.current = Date.now();
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (nextId) {
       setSavedCount(savedCount + 1);
       navigation.setParams({ submissionId: nextId });
