@@ -6,18 +6,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  getPhaseChangeTime,
-  type TestSummary,
-} from '../../hooks/queries/tests';
-import { formatDateTime } from '../../i18n/format';
+import type { TestSummary } from '../../hooks/queries/tests';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
-import { formatTestSize } from './labels';
+import { formatPhaseChange, formatTestSize } from './labels';
 
 const PHASE_STYLES = {
   draft: { icon: Pencil, tone: 'neutral' },
@@ -37,7 +33,7 @@ export function TestListItem({
 }: TestListItemProps): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = PHASE_STYLES[test.phase];
-  const changeTime = getPhaseChangeTime(test);
+  const phaseChange = formatPhaseChange(test);
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
@@ -51,11 +47,9 @@ export function TestListItem({
             {test.timeLimitMin !== null &&
               ` · ${t('tests.minutes', { minutes: test.timeLimitMin })}`}
           </AppText>
-          {changeTime !== null && (
+          {phaseChange !== null && (
             <AppText variant="caption" color="textSecondary">
-              {t(test.phase === 'open' ? 'tests.closesAt' : 'tests.opensAt', {
-                date: formatDateTime(changeTime),
-              })}
+              {phaseChange}
             </AppText>
           )}
         </View>

@@ -1,6 +1,9 @@
-import type { TestSummary } from '../../hooks/queries/tests';
+import {
+  getPhaseChangeTime,
+  type TestSummary,
+} from '../../hooks/queries/tests';
 import { i18n } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
+import { formatDateTime, formatNumber } from '../../i18n/format';
 import { MAX_TITLE_LENGTH } from './limits';
 
 export function formatPoints(points: number): string {
@@ -31,4 +34,11 @@ export function formatTestStatus(
 
 export function formatQuestionKind(isMulti: boolean, points: number): string {
   return `${i18n.t(isMulti ? 'tests.question.multi' : 'tests.question.single')} · ${formatPoints(points)}`;
+}
+
+/** `Yopiladi: Bugun, 18:00`, or null if the phase of `test` will not change by itself. */
+export function formatPhaseChange(test: TestSummary): string | null {
+  const changeTime = getPhaseChangeTime(test);
+  const key = test.phase === 'open' ? 'tests.closesAt' : 'tests.opensAt';
+  return changeTime && i18n.t(key, { date: formatDateTime(changeTime) });
 }

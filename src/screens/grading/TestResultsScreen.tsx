@@ -13,14 +13,9 @@ import { StackHeader } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { formatPhaseChange } from '../../components/tests/labels';
 import { TestMenu } from '../../components/tests/TestMenu';
 import { useTestResultsQuery } from '../../hooks/queries/submissions';
-import {
-  getPhaseChangeTime,
-  type TestSummary,
-} from '../../hooks/queries/tests';
-import { i18n } from '../../i18n';
-import { formatDateTime } from '../../i18n/format';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SECTION_LISTS = {
@@ -30,16 +25,6 @@ const SECTION_LISTS = {
 };
 
 type Section = keyof typeof SECTION_LISTS;
-
-function describePhase(test: TestSummary): string {
-  const phase = i18n.t(`tests.phases.${test.phase}`);
-  const changeTime = getPhaseChangeTime(test);
-  if (changeTime === null) {
-    return phase;
-  }
-  const key = test.phase === 'open' ? 'tests.closesAt' : 'tests.opensAt';
-  return `${phase} · ${i18n.t(key, { date: formatDateTime(changeTime) })}`;
-}
 
 export function TestResultsScreen({
   navigation,
@@ -64,7 +49,12 @@ export function TestResultsScreen({
       header={
         <StackHeader
           title={test?.title ?? t('grading.results.title')}
-          subtitle={test && describePhase(test)}
+          subtitle={
+            test &&
+            [t(`tests.phases.${test.phase}`), formatPhaseChange(test)]
+              .filter(Boolean)
+              .join(' · ')
+          }
           action={test && <TestMenu test={test} />}
         />
       }
