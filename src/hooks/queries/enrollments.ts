@@ -8,8 +8,6 @@ import { api, fetchAllPages } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/queryClient';
 import { invalidateCourses } from './courses';
-import { invalidateGrading } from './submissions';
-import { invalidateTests } from './tests';
 
 export type Enrollment = Schemas['EnrollmentResponse'];
 export type InvitedContact = Schemas['InvitedContactResponse'];
@@ -46,14 +44,9 @@ function invalidateRoster(courseId: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: buildRosterKey(courseId) });
 }
 
-/** Refreshes everything that depends on who is enrolled in the course. */
+/** Refreshes the course's roster and its count of students. */
 export async function invalidateMembership(courseId: string): Promise<void> {
-  await Promise.all([
-    invalidateRoster(courseId),
-    invalidateCourses(),
-    invalidateGrading(),
-    invalidateTests(),
-  ]);
+  await Promise.all([invalidateRoster(courseId), invalidateCourses()]);
 }
 
 export function useRemoveStudentMutation(
