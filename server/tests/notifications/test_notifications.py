@@ -41,7 +41,7 @@ def test_thirty_submissions_to_one_test_make_one_entry(teacher_client, course):
 
     [item] = list_items(teacher_client)
 
-    assert item["body"] == "30 ta yangi ish topshirildi · Algebra, 9-A"
+    assert item["body"] == "30 ta yangi ish topshirildi\nAlgebra, 9-A"
 
 
 def test_submission_after_reading_restarts_the_count(teacher_client, course, student):
@@ -60,7 +60,7 @@ def test_existing_entry_follows_the_language(teacher_client, course, student):
 
     teacher_client.put("/me", json={"locale": "ru"})
 
-    assert list_items(teacher_client)[0]["body"] == "Новая работа: Madina Yusupova · Algebra, 9-A"
+    assert list_items(teacher_client)[0]["body"] == "Новая работа: Madina Yusupova\nAlgebra, 9-A"
 
 
 def test_push_identifies_its_subject(teacher, course, student):

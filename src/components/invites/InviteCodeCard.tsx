@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -35,9 +35,14 @@ function CodeText({ code }: { code: string }): ReactElement {
 
 export interface InviteCodeCardProps {
   course: Course;
+  /** A further action on the code. */
+  children: ReactNode;
 }
 
-export function InviteCodeCard({ course }: InviteCodeCardProps): ReactElement {
+export function InviteCodeCard({
+  course,
+  children,
+}: InviteCodeCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -76,6 +81,7 @@ export function InviteCodeCard({ course }: InviteCodeCardProps): ReactElement {
           style={styles.button}
         />
       </View>
+      {children}
       <Sheet
         isVisible={isQrVisible}
         title={course.title}
@@ -104,7 +110,7 @@ export function InviteCodeCard({ course }: InviteCodeCardProps): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  card: { gap: spacing.md },
+  card: { gap: spacing.sm, paddingBottom: spacing.sm },
   panel: {
     paddingVertical: spacing.md,
     borderRadius: radius.control,

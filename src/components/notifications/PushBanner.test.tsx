@@ -62,6 +62,24 @@ it('leaves a call to the call screen', async () => {
   ).not.toBeOnTheScreen();
 });
 
+it('announces a burst of submissions to one test once', async () => {
+  const { device } = await renderApp();
+
+  for (const body of ['Birinchi ish', 'Ikkinchi ish']) {
+    const data = { kind: 'submission', testId: 'test-1' };
+    await act(async () =>
+      device.pushGateway.deliver({
+        type: 'submission',
+        title: 'Test',
+        body,
+        data,
+      }),
+    );
+  }
+
+  expect(screen.getByText('Birinchi ish')).toBeVisible();
+});
+
 it('raises the count on the bell', async () => {
   const { device } = await renderApp();
   await screen.findByRole('button', { name: 'Bildirishnomalar' });

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import {
   type Notification,
 } from '../../hooks/queries/notifications';
 import { usePushMessage } from '../../hooks/usePushMessage';
+import { navigationRef } from '../../navigation/navigationRef';
 import {
   isSubjectOpen,
   openSubject,
@@ -21,6 +22,8 @@ import { Touchable } from '../Touchable';
 import { NotificationIcon } from './NotificationIcon';
 
 const DISPLAY_DURATION_MS = 6000;
+// A class submits within minutes, and a banner for each student would keep the header covered.
+const SUBMISSION_THROTTLE_MS = 120_000;
 
 type BannerMessage = PushMessage & { type: Notification['type'] };
 
@@ -31,11 +34,24 @@ export function PushBanner(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { mutate: markRead } = useMarkReadMutation();
   const [message, setMessage] = useState<BannerMessage | null>(null);
+  const throttleDeadlines = useRef(new Map<string | undefined, number>());
 
   usePushMessage(({ type, ...content }) => {
-    if (type !== 'call' && !isSubjectOpen(content.data)) {
-      setMessage({ type, ...content });
+    const isInCall = navigationRef.getCurrentRoute()?.name === 'Call';
+    if (type === 'call' || isInCall || isSubjectOpen(content.data)) {
+      return;
     }
+    if (type === 'submission') {
+      const { testId } = content.data;
+      if (Date.now() < (throttleDeadlines.current.get(testId) ?? 0)) {
+        return;
+      }
+      throttleDeadlines.current.set(
+        testId,
+        Date.now() + SUBMISSION_THROTTLE_MS,
+      );
+    }
+    setMessage({ type, ...content });
   });
 
   useEffect(() => {

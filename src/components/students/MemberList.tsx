@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { useLocale } from '../../i18n';
 import { matchesPerson } from '../../utils/smsRecipients';
 import { sortByName } from '../../utils/sortByName';
 import { ActionSheet } from '../ActionSheet';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { CardSegment } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -122,11 +122,9 @@ export function MemberList({
           members.length === 0 ? (
             emptyState
           ) : (
-            <EmptyState
-              icon={SearchX}
-              title={t('students.noMatches.title')}
-              message={t('students.noMatches.message')}
-            />
+            <AppText color="textSecondary" align="center">
+              {t('students.noMatches')}
+            </AppText>
           )
         }
         renderItem={({ item: member, index }) => (

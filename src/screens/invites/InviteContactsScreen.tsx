@@ -1,5 +1,4 @@
 import BookUser from 'lucide-react-native/icons/book-user';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
@@ -139,17 +138,19 @@ export function InviteContactsScreen({
                 ) : null
               }
               ListEmptyComponent={
-                <EmptyState
-                  icon={searchText ? SearchX : BookUser}
-                  title={t(
-                    searchText
-                      ? 'invites.contacts.noMatches'
-                      : 'invites.contacts.empty',
-                  )}
-                  message={t('invites.contacts.emptyMessage')}
-                >
-                  {shareButton}
-                </EmptyState>
+                searchText ? (
+                  <AppText color="textSecondary" align="center">
+                    {t('invites.contacts.noMatches')}
+                  </AppText>
+                ) : (
+                  <EmptyState
+                    icon={BookUser}
+                    title={t('invites.contacts.empty')}
+                    message={t('invites.contacts.emptyMessage')}
+                  >
+                    {shareButton}
+                  </EmptyState>
+                )
               }
               renderItem={({ item: recipient, index }) => (
                 <CardSegment index={index} count={matches.length}>

@@ -9,7 +9,6 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DeletedNotice } from '../../components/courses/DeletedNotice';
 import { StackHeader } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { InviteCodeCard } from '../../components/invites/InviteCodeCard';
 import { MessagePreview } from '../../components/invites/MessagePreview';
 import { TemplateList } from '../../components/invites/TemplateList';
@@ -53,20 +52,7 @@ export function InviteScreen({
   return (
     <Screen
       header={
-        <StackHeader
-          title={t('invites.title')}
-          subtitle={course?.title}
-          action={
-            course && (
-              <IconButton
-                icon={RefreshCw}
-                label={t('invites.regenerate.action')}
-                isDisabled={regeneration.isPending}
-                onPress={requireOnline(confirmRegeneration)}
-              />
-            )
-          }
-        />
+        <StackHeader title={t('invites.title')} subtitle={course?.title} />
       }
       footer={
         course && (
@@ -102,7 +88,16 @@ export function InviteScreen({
               {course.status === 'draft' && (
                 <Banner icon={EyeOff} text={t('courses.draftNotice')} />
               )}
-              <InviteCodeCard course={course} />
+              <InviteCodeCard course={course}>
+                <Button
+                  variant="plain"
+                  isCompact
+                  icon={RefreshCw}
+                  label={t('invites.regenerate.action')}
+                  isLoading={regeneration.isPending}
+                  onPress={requireOnline(confirmRegeneration)}
+                />
+              </InviteCodeCard>
               <MessagePreview message={invitation.message} />
               <TemplateList
                 inviteCode={course.inviteCode}

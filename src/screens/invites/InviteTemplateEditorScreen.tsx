@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import Braces from 'lucide-react-native/icons/braces';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -142,10 +142,13 @@ export function InviteTemplateEditorScreen({
         <Button
           variant="secondary"
           isCompact
-          icon={Braces}
+          icon={Plus}
           label={t('invites.editor.insertCode')}
           onPress={insertPlaceholder}
           style={styles.insertButton}
+        />
+        <MessagePreview
+          message={buildInviteMessage(body.trim(), inviteCode, apiUrl)}
         />
         <Card>
           <SwitchRow
@@ -155,9 +158,6 @@ export function InviteTemplateEditorScreen({
             onChange={value => form.setFieldValue('isPromo', value)}
           />
         </Card>
-        <MessagePreview
-          message={buildInviteMessage(body.trim(), inviteCode, apiUrl)}
-        />
       </ScreenScroll>
     </Screen>
   );

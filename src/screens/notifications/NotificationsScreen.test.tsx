@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { pressButton } from '../../../test/actions';
 import { addNotification } from '../../../test/api/handlers/notifications';
-import { apiServer } from '../../../test/api/server';
+import { apiServer, createPage } from '../../../test/api/server';
 import { openScreen, renderApp, restartApp } from '../../../test/renderApp';
 import { socketServer } from '../../../test/socketServer';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -51,6 +51,22 @@ it('has one heading for each day', async () => {
   expect(
     await screen.findAllByRole('heading', { name: /Bugun|Kecha/ }),
   ).toHaveLength(2);
+});
+
+it('loads the next page at the end of the list', async () => {
+  const [newer, older] = [
+    addNotification(),
+    addNotification({ title: 'Eski' }),
+  ];
+  apiServer.handle('get', '/notifications', ({ query }) =>
+    query.has('cursor')
+      ? createPage([older])
+      : { items: [newer], nextCursor: 'next' },
+  );
+
+  await openNotifications();
+
+  expect(await screen.findByText('Eski')).toBeVisible();
 });
 
 it('marks a pressed entry as read', async () => {

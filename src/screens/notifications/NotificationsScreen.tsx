@@ -15,6 +15,7 @@ import { NotificationRow } from '../../components/notifications/NotificationRow'
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
+import { ScreenScroll } from '../../components/ScreenScroll';
 import { SectionHeader } from '../../components/SectionHeader';
 import {
   invalidateNotifications,
@@ -99,40 +100,9 @@ export function NotificationsScreen({
       }
     >
       <QueryView query={query} errorTitle={t('notifications.loadFailed')}>
-        {notifications => (
-          <ScreenList
-            data={groupByDay(notifications)}
-            keyExtractor={({ notification }) => notification.id}
-            onRefresh={invalidateNotifications}
-            onEndReached={loadNextPage}
-            renderItem={({
-              item: { notification, index, count },
-              index: listIndex,
-            }) => (
-              <>
-                {index === 0 && (
-                  <View style={[styles.day, listIndex > 0 && styles.laterDay]}>
-                    <SectionHeader title={formatDay(notification.createdAt)} />
-                  </View>
-                )}
-                <CardSegment index={index} count={count}>
-                  <NotificationRow
-                    notification={notification}
-                    onPress={() => openNotification(notification)}
-                  />
-                </CardSegment>
-              </>
-            )}
-            ListFooterComponent={
-              query.isFetchingNextPage ? (
-                <ActivityIndicator
-                  aria-label={t('common.loading')}
-                  color={colors.textSecondary}
-                  style={styles.spinner}
-                />
-              ) : null
-            }
-            ListEmptyComponent={
+        {notifications =>
+          notifications.length === 0 ? (
+            <ScreenScroll onRefresh={invalidateNotifications}>
               <EmptyState
                 icon={Bell}
                 accentIcons={[MessageCircle, AlarmClock]}
@@ -147,9 +117,47 @@ export function NotificationsScreen({
                   }
                 />
               </EmptyState>
-            }
-          />
-        )}
+            </ScreenScroll>
+          ) : (
+            <ScreenList
+              data={groupByDay(notifications)}
+              keyExtractor={({ notification }) => notification.id}
+              onRefresh={invalidateNotifications}
+              onEndReached={loadNextPage}
+              renderItem={({
+                item: { notification, index, count },
+                index: listIndex,
+              }) => (
+                <>
+                  {index === 0 && (
+                    <View
+                      style={[styles.day, listIndex > 0 && styles.laterDay]}
+                    >
+                      <SectionHeader
+                        title={formatDay(notification.createdAt)}
+                      />
+                    </View>
+                  )}
+                  <CardSegment index={index} count={count}>
+                    <NotificationRow
+                      notification={notification}
+                      onPress={() => openNotification(notification)}
+                    />
+                  </CardSegment>
+                </>
+              )}
+              ListFooterComponent={
+                query.isFetchingNextPage ? (
+                  <ActivityIndicator
+                    aria-label={t('common.loading')}
+                    color={colors.textSecondary}
+                    style={styles.spinner}
+                  />
+                ) : null
+              }
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );
