@@ -1,16 +1,17 @@
 """Starting and listing conversations."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, func, or_, select, true
+from sqlalchemy import Row, Select, and_, bindparam, func, or_, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.orm import aliased, joinedload
 
 from darsxona.api.pagination import PageQuery, fetch_page
 from darsxona.auth.models import Role
 from darsxona.auth.sessions import Account
-from darsxona.chat.access import IS_ACTIVE_ENROLLMENT, select_shared_courses
+from darsxona.chat.access import IS_ACTIVE_ENROLLMENT, has_active_enrollment, select_shared_courses
 from darsxona.chat.models import UNREAD_CALL_OUTCOMES, Conversation, Message
 from darsxona.chat.schemas import (
     ChatContactPage,
@@ -28,15 +29,16 @@ from darsxona.students.models import Student
 from darsxona.teachers.models import Teacher
 
 
-def select_conversations(account: Account) -> Select[*tuple[Any, ...]]:
-    """Select the conversations of `account` with everything that a response needs."""
+@cache
+def select_conversations(role: Role) -> Select[*tuple[Any, ...]]:
+    """Select what a response needs of each conversation of the bound parameter `account`."""
     sides = [
         (Conversation.teacher_id, Conversation.teacher_read_sequence),
         (Conversation.student_id, Conversation.student_read_sequence),
     ]
-    is_teacher = account.role is Role.TEACHER
+    is_teacher = role is Role.TEACHER
     (own_id, read_sequence), (peer_id, peer_read_sequence) = sides if is_teacher else sides[::-1]
-    peer = Teacher if account.role is Role.STUDENT else Student
+    peer = Teacher if role is Role.STUDENT else Student
     course = (
         select_shared_courses(Conversation.teacher_id, Conversation.student_id)
         .order_by(Course.created_at.desc(), Course.id)
@@ -46,7 +48,7 @@ def select_conversations(account: Account) -> Select[*tuple[Any, ...]]:
     unread = select(func.count()).where(
         Message.conversation_id == Conversation.id,
         Message.sequence > read_sequence,
-        Message.sender_id != account.id,
+        Message.sender_id != own_id,
         or_(Message.call_outcome.is_(None), Message.call_outcome.in_(UNREAD_CALL_OUTCOMES)),
     )
     last_message = aliased(Message, name="last_message")
@@ -74,7 +76,7 @@ def select_conversations(account: Account) -> Select[*tuple[Any, ...]]:
             ),
         )
         .options(joinedload(last_message.media))
-        .where(own_id == account.id)
+        .where(own_id == bindparam("account"))
     )
 
 
@@ -88,14 +90,15 @@ def build_conversation_response(row: Row[*tuple[Any, ...]]) -> ConversationRespo
 
 def list_conversations(account: Account, query: PageQuery) -> ConversationPage:
     sort_columns = [Conversation.last_message_at, Conversation.id]
-    rows, cursor = fetch_page(select_conversations(account), sort_columns, query, descending=True)
+    statement = select_conversations(account.role).params(account=account.id)
+    rows, cursor = fetch_page(statement, sort_columns, query, descending=True)
     items = [build_conversation_response(row) for row in rows]
     return ConversationPage(items=items, next_cursor=cursor)
 
 
 def get_conversation(account: Account, conversation_id: UUID) -> ConversationResponse:
-    statement = select_conversations(account).where(Conversation.id == conversation_id)
-    row = db.session.execute(statement).first()
+    statement = select_conversations(account.role).where(Conversation.id == conversation_id)
+    row = db.session.execute(statement, {"account": account.id}).first()
     if row is None:
         raise NotFoundError("Conversation", conversation_id)
     return build_conversation_response(row)
@@ -118,7 +121,7 @@ def resolve_participants(account: Account, body: ConversationRequest) -> tuple[U
 def start_conversation(account: Account, body: ConversationRequest) -> ConversationResponse:
     teacher_id, student_id = resolve_participants(account, body)
     participants = {"teacher_id": teacher_id, "student_id": student_id}
-    if db.session.scalar(select_shared_courses(teacher_id, student_id).limit(1)):
+    if has_active_enrollment(teacher_id, student_id):
         db.session.execute(insert(Conversation).values(participants).on_conflict_do_nothing())
         db.session.commit()
     conversation_id = db.session.scalar(select(Conversation.id).filter_by(**participants))

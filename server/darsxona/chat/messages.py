@@ -3,9 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased
 
 from darsxona.api.pagination import fetch_page
 from darsxona.auth.models import Role
@@ -24,7 +24,7 @@ from darsxona.clock import get_current_time
 from darsxona.errors import ConflictError
 from darsxona.extensions import db
 from darsxona.media.access import get_owned_media
-from darsxona.media.models import MediaKind
+from darsxona.media.models import Media, MediaKind
 from darsxona.notifications.recording import record_message_notification
 from darsxona.notifications.service import mark_subject_read
 from darsxona.notifications.storage import push_notifications
@@ -34,24 +34,30 @@ message_new_event = ServerEvent("message:new", MessageResponse)
 message_state_event = ServerEvent("message:state", MessageResponse)
 conversation_read_event = ServerEvent("conversation:read", ConversationReadState)
 
+MESSAGE_INSERT = insert(Message).on_conflict_do_nothing(index_elements=["id"]).returning(Message)
+STORED_MESSAGE_LOOKUP = select(Message).filter_by(
+    id=bindparam("message"),
+    conversation_id=bindparam("conversation"),
+    sender_id=bindparam("sender"),
+)
+MEDIA = aliased(Media, name="media")
+MESSAGE_LIST = select(*Message.__table__.columns, MEDIA).outerjoin(
+    MEDIA, MEDIA.id == Message.media_id
+)
+
 
 def append_message(conversation: Conversation, message_id: UUID, **values: Any) -> Message:
     """Add the next message to the current transaction, which must hold the lock on `conversation`.
 
     The lock makes sequence order equal to commit order.
     """
-    message = db.session.scalar(
-        insert(Message)
-        .values(
-            id=message_id,
-            conversation_id=conversation.id,
-            sequence=conversation.last_sequence + 1,
-            sent_at=get_current_time(),
-            **values,
-        )
-        .on_conflict_do_nothing(index_elements=["id"])
-        .returning(Message)
+    values.update(
+        id=message_id,
+        conversation_id=conversation.id,
+        sequence=conversation.last_sequence + 1,
+        sent_at=get_current_time(),
     )
+    message = db.session.scalar(MESSAGE_INSERT, values)
     if message is None:
         raise ConflictError("id_conflict", f"Message ID {message_id} is already in use.")
     conversation.last_sequence = message.sequence
@@ -85,7 +91,8 @@ def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
     """Commit and deliver a message. A repeated `body.id` returns the stored message."""
     conversation = get_own_conversation(account.id, body.conversation_id, lock=True)
     stored_message = db.session.scalar(
-        select(Message).filter_by(id=body.id, conversation_id=conversation.id, sender_id=account.id)
+        STORED_MESSAGE_LOOKUP,
+        {"message": body.id, "conversation": conversation.id, "sender": account.id},
     )
     if stored_message:
         return MessageResponse.model_validate(stored_message)
@@ -109,18 +116,16 @@ def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
 
 def list_messages(account_id: UUID, conversation_id: UUID, query: MessageQuery) -> MessagePage:
     get_own_conversation(account_id, conversation_id)
-    statement = (
-        select(Message)
-        .filter_by(conversation_id=conversation_id)
-        .options(joinedload(Message.media))
-    )
+    statement = MESSAGE_LIST.where(Message.conversation_id == conversation_id)
     if query.before_sequence is not None:
         statement = statement.where(Message.sequence < query.before_sequence)
     if query.after_sequence is not None:
         statement = statement.where(Message.sequence > query.after_sequence)
     descending = query.after_sequence is None
     rows, cursor = fetch_page(statement, [Message.sequence], query, descending=descending)
-    return MessagePage.model_validate({"items": [row[0] for row in rows], "next_cursor": cursor})
+    return MessagePage.model_validate(
+        {"items": [row._asdict() for row in rows], "next_cursor": cursor}
+    )
 
 
 def mark_conversation_read(
