@@ -55,7 +55,7 @@ async function scrollToEarlierMessages(page: Page, sequence: number) {
       Number(/Xabar (\d+)\d\d:/.exec(text)?.[1]),
     );
     expect(Math.min(...sequences)).toBeLessThan(sequence);
-  }).toPass({ intervals: [100], timeout: 60_000 });
+  }).toPass({ intervals: [100], timeout: 40_000 });
 }
 
 test('acceptance check 8: a text sent in airplane mode is marked sending, then sent after reconnecting', async ({
@@ -158,6 +158,51 @@ test('reading a conversation clears the badge of the tab', async ({ page }) => {
   await expect(
     page.getByRole('tab', { name: 'Chatlar', exact: true }),
   ).toBeVisible();
+});
+
+test('a conversation opens at its first unread message', async ({ page }) => {
+  const chat = await createChat();
+  await sendStudentTexts(
+    chat,
+    ...Array.from({ length: 30 }, (_, index) => `Savol ${index}`),
+  );
+  await launchApp(page, chat.teacher);
+
+  await openChat(page);
+
+  await expect(findBubble(page, 'Savol 0')).toBeInViewport();
+});
+
+test('the latest message stays in view when the viewport shrinks, as under a keyboard', async ({
+  page,
+}) => {
+  await launchLongChat(page);
+  await expect(findBubble(page, 'Xabar 10000')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(findBubble(page, 'Xabar 10000')).toBeInViewport();
+});
+
+test('a message that arrives at the bottom scrolls into view', async ({
+  page,
+}) => {
+  const chat = await launchLongChat(page);
+
+  await sendStudentTexts(chat, 'Bir', 'Ikki', 'Uch');
+
+  await expect(findBubble(page, 'Uch')).toBeInViewport();
+});
+
+test('sending a message returns from the history to the bottom', async ({
+  page,
+}) => {
+  await launchLongChat(page);
+  await scrollToEarlierMessages(page, 9950);
+
+  await sendText(page, 'Ertaga test');
+
+  await expect(findBubble(page, 'Ertaga test')).toBeInViewport();
 });
 
 test('the teacher starts a conversation from Chats', async ({ page }) => {

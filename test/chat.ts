@@ -1,13 +1,12 @@
 /** Steps that the chat screens' tests share. */
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import type { Conversation } from '../src/hooks/queries/chat';
 import type { Schemas } from '../src/services/api/types';
+import { pressButton } from './actions';
 import { addMessage } from './api/handlers/chat';
 import { apiServer } from './api/server';
 import { i18n, openScreen, renderApp } from './renderApp';
 import { socketServer } from './socketServer';
-
-type User = Awaited<ReturnType<typeof renderApp>>['user'];
 
 export async function openConversation(conversation: Conversation) {
   await openScreen('Conversation', { conversationId: conversation.id });
@@ -20,17 +19,16 @@ export async function renderConversation(conversation: Conversation) {
   return app;
 }
 
-export async function pressButton(user: User, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
+export async function typeText(text: string) {
+  await userEvent.paste(
+    screen.getByLabelText(i18n.t('chat.composer.label')),
+    text,
+  );
 }
 
-export async function typeText(user: User, text: string) {
-  await user.paste(screen.getByLabelText(i18n.t('chat.composer.label')), text);
-}
-
-export async function sendText(user: User, text: string) {
-  await typeText(user, text);
-  await pressButton(user, i18n.t('chat.composer.send'));
+export async function sendText(text: string) {
+  await typeText(text);
+  await pressButton(i18n.t('chat.composer.send'));
 }
 
 export function findStatus(status: 'sending' | 'sent' | 'read' | 'failed') {

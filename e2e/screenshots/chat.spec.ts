@@ -119,11 +119,12 @@ defineScreenshots('conversation states', async ({ page, t, capture }) => {
   await findText(page, t('chat.conversation.emptyTitle')).waitFor();
   await capture('conversation-empty');
 
-  await page.goto('about:blank');
+  // The app is closed meanwhile, so that it caches none of the messages.
+  await page.goto('/icon.svg');
   await sendStudentTexts(
     chat,
     'x'.repeat(90),
-    'https://example.com/darslar/kvadrat-tenglamalar/7-misol 👍',
+    'https://example.com/darslar/kvadrat-tenglamalar/7-misol',
   );
   const resumeRequests = await stallRequests(page, /\/messages$/);
   await page.goto('/app.html');

@@ -3,7 +3,9 @@ import { useDevice } from '../../device/DeviceContext';
 import {
   cacheReadState,
   chatKeys,
+  prefetchUnreadMessages,
   refreshChatQueries,
+  useConversationsQuery,
 } from '../../hooks/queries/chat';
 import { useServerEvent } from '../../hooks/useServerEvent';
 import {
@@ -25,6 +27,12 @@ export function ChatSync(): null {
       void refreshChatQueries(chatKeys.all);
     }
   }, [isConnected]);
+
+  const { data: conversations, dataUpdatedAt } = useConversationsQuery();
+  useEffect(
+    () => prefetchUnreadMessages(conversations ?? []),
+    [conversations, dataUpdatedAt],
+  );
 
   useServerEvent('message:new', receiveMessage);
   useServerEvent('message:state', receiveMessage);

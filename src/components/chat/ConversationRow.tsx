@@ -17,6 +17,15 @@ export interface ConversationRowProps extends ConversationPreview {
   onPress(): void;
 }
 
+function formatMessageTime(sentAt: string): string {
+  if (dayjs().isSame(sentAt, 'day')) {
+    return formatTime(sentAt);
+  }
+  return dayjs().isSame(sentAt, 'year')
+    ? formatDay(sentAt, 'shortMonths')
+    : dayjs(sentAt).format('DD.MM.YY');
+}
+
 export function ConversationRow({
   conversation: { peer, unread },
   message,
@@ -27,9 +36,7 @@ export function ConversationRow({
   const summary = summarizeMessage(message);
   const summaryColor = summary.isMissedCall ? 'error' : 'textSecondary';
   const status = message.kind === 'call' ? null : message.status;
-  const time = dayjs().isSame(message.sentAt, 'day')
-    ? formatTime(message.sentAt)
-    : formatDay(message.sentAt, 'shortMonths');
+  const time = formatMessageTime(message.sentAt);
   const label = [
     unread > 0 ? t('common.unreadCount', { label: name, total: unread }) : name,
     summary.text,

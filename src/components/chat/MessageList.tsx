@@ -1,16 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import { useMarkRead } from '../../hooks/chat/useMarkRead';
 import type { MessageHistory } from '../../hooks/chat/useMessageHistory';
 import type { Conversation } from '../../hooks/queries/chat';
@@ -26,9 +24,13 @@ import { IconButton } from '../IconButton';
 import { MessageMenu } from './MessageMenu';
 import { TimelineItem } from './TimelineItem';
 
-/** The list counts as scrolled to the latest message within this offset. */
-const BOTTOM_THRESHOLD = 120;
-const POSITION_OPTIONS = { autoscrollToTopThreshold: BOTTOM_THRESHOLD };
+/** The list counts as scrolled to the latest message within this fraction of its height. */
+const BOTTOM_THRESHOLD = 0.2;
+const POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
 
 export interface MessageListProps {
   conversation: Conversation;
@@ -66,7 +68,16 @@ function EarlierMessagesStatus({
   );
 }
 
-/** The list is inverted, so the latest message stays in view when the keyboard opens. */
+function isNearBottom({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distance =
+    contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distance <= BOTTOM_THRESHOLD * layoutMeasurement.height;
+}
+
 export function MessageList({
   conversation,
   history,
@@ -97,25 +108,22 @@ export function MessageList({
   );
   useMarkRead(conversation, messages, isAtBottom);
 
-  function scrollToBottom(): void {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  const [initialIndex] = useState(() =>
+    rows.findIndex(row => row.type === 'unread'),
+  );
 
-  const [latestRow] = rows;
-  const followLatestRow = useEffectEvent(() => {
-    const isJustWritten =
-      latestRow?.type === 'message' && latestRow.message.status === 'sending';
-    if (isAtBottom || isJustWritten) {
-      scrollToBottom();
+  // The list follows new messages only near its bottom, but always follows the teacher's own.
+  const latestOutboxId = outboxItems.at(-1)?.request.id;
+  useEffect(() => {
+    if (latestOutboxId) {
+      void list.current?.scrollToEnd({ animated: false });
     }
-  });
-  useEffect(() => followLatestRow(), [latestRow?.key]);
+  }, [latestOutboxId]);
 
   return (
     <View style={styles.container}>
       <FlashList
         ref={list}
-        inverted
         testID="message-list"
         data={rows}
         keyExtractor={row => row.key}
@@ -126,16 +134,15 @@ export function MessageList({
             onOpenMenu={message => setMenu({ message, isVisible: true })}
           />
         )}
-        ListFooterComponent={
+        ListHeaderComponent={
           history.hasEarlier ? (
             <EarlierMessagesStatus history={history} />
           ) : null
         }
-        onEndReached={history.loadEarlier}
-        onEndReachedThreshold={2}
-        onScroll={event =>
-          setIsAtBottom(event.nativeEvent.contentOffset.y < BOTTOM_THRESHOLD)
-        }
+        initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
+        onStartReached={history.loadEarlier}
+        onStartReachedThreshold={2}
+        onScroll={event => setIsAtBottom(isNearBottom(event.nativeEvent))}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -146,7 +153,7 @@ export function MessageList({
           icon={ChevronDown}
           label={t('chat.conversation.scrollToLatest')}
           unreadCount={conversation.unread}
-          onPress={scrollToBottom}
+          onPress={() => list.current?.scrollToEnd({ animated: false })}
           style={styles.scrollButton}
         />
       )}

@@ -20,6 +20,7 @@ export type ConversationTarget =
 
 /** The size of a page, and of the history that stays on the device for each conversation. */
 const PAGE_SIZE = 100;
+const MAX_PREFETCH_COUNT = 10;
 
 export const chatKeys = {
   all: ['chat'],
@@ -107,20 +108,39 @@ function getCachedMessages(conversationId: string): Message[] {
   return queryClient.getQueryData(chatKeys.messages(conversationId)) ?? [];
 }
 
+async function fetchLatestMessages(conversationId: string): Promise<Message[]> {
+  const page = await fetchMessages(conversationId);
+  const receivedMeanwhile = getCachedMessages(conversationId).filter(
+    message => message.sequence > getLastSequence(page),
+  );
+  return [...page, ...receivedMeanwhile].slice(-PAGE_SIZE);
+}
+
 export function useLatestMessagesQuery(
   conversationId: string,
 ): UseQueryResult<Message[]> {
   return useQuery({
     queryKey: chatKeys.messages(conversationId),
-    async queryFn() {
-      const page = await fetchMessages(conversationId);
-      const receivedMeanwhile = getCachedMessages(conversationId).filter(
-        message => message.sequence > getLastSequence(page),
-      );
-      return [...page, ...receivedMeanwhile].slice(-PAGE_SIZE);
-    },
+    queryFn: () => fetchLatestMessages(conversationId),
     staleTime: 0,
   });
+}
+
+/** Caches the messages of unread conversations, so that they open at once and read offline. */
+export function prefetchUnreadMessages(conversations: Conversation[]): void {
+  const unreadConversations = conversations.filter(({ unread }) => unread > 0);
+  for (const { id, lastMessage } of unreadConversations.slice(
+    0,
+    MAX_PREFETCH_COUNT,
+  )) {
+    if (getLastSequence(getCachedMessages(id)) < (lastMessage?.sequence ?? 0)) {
+      void queryClient.prefetchQuery({
+        queryKey: chatKeys.messages(id),
+        queryFn: () => fetchLatestMessages(id),
+        staleTime: 0,
+      });
+    }
+  }
 }
 
 /** `update` returns null if the cached conversation is too old to derive the result from. */

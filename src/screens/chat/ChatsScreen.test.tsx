@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addConversation, addMessage } from '../../../test/api/handlers/chat';
 import { apiServer, createPage } from '../../../test/api/server';
-import { pressButton, publishText } from '../../../test/chat';
+import { publishText } from '../../../test/chat';
 import { i18n, openScreen, renderApp } from '../../../test/renderApp';
 import { socketServer } from '../../../test/socketServer';
 
@@ -91,9 +92,9 @@ it('adds a conversation that a student starts', async () => {
 it('filters by name regardless of the apostrophe', async () => {
   addChat('Ulugʻbek', 'Salom');
   addChat('Aziza', 'Salom');
-  const { user } = await renderChats();
+  await renderChats();
 
-  await user.paste(
+  await userEvent.paste(
     await screen.findByLabelText(i18n.t('chat.search.label')),
     "ulug'bek",
   );
@@ -113,10 +114,10 @@ it('starts a conversation with the selected student', async () => {
     courseTitles: ['SAT Math'],
   };
   apiServer.handle('get', '/chat-contacts', () => createPage([student]));
-  const { user } = await renderChats();
-  await pressButton(user, i18n.t('chat.newChat.title'));
+  await renderChats();
+  await pressButton(i18n.t('chat.newChat.title'));
 
-  await pressButton(user, /Jasur/);
+  await pressButton(/Jasur/);
 
   await screen.findByText(i18n.t('chat.conversation.emptyTitle'));
   expect(apiServer.getRequestBodies('post', '/conversations')).toContainEqual({

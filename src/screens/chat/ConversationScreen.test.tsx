@@ -1,17 +1,24 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addConversation, addMessage } from '../../../test/api/handlers/chat';
 import { TEACHER_ID } from '../../../test/api/handlers/profile';
 import { apiServer } from '../../../test/api/server';
 import {
   findStatus,
   openConversation,
-  pressButton,
   publishText,
   renderConversation,
   typeText,
 } from '../../../test/chat';
-import { i18n, openScreen, restartApp } from '../../../test/renderApp';
+import {
+  i18n,
+  openScreen,
+  renderApp,
+  restartApp,
+} from '../../../test/renderApp';
 import { socketServer } from '../../../test/socketServer';
+import { chatKeys } from '../../hooks/queries/chat';
+import { queryClient } from '../../services/queryClient';
 
 function addChat(text = 'Salom') {
   const conversation = addConversation();
@@ -78,6 +85,21 @@ it('shows the cached history after a restart without the server', async () => {
   expect(await screen.findByText('Salom')).toBeVisible();
 });
 
+it('shows unread messages offline in a conversation that was never opened', async () => {
+  const conversation = addChat();
+  await renderApp();
+  await waitFor(() =>
+    expect(
+      queryClient.getQueryData(chatKeys.messages(conversation.id)),
+    ).toBeDefined(),
+  );
+  apiServer.disconnect();
+
+  await openConversation(conversation);
+
+  expect(await screen.findByText('Salom')).toBeVisible();
+});
+
 it('reports the displayed messages as read', async () => {
   const { conversation } = await renderChat();
 
@@ -113,9 +135,9 @@ it('marks a message as read when the student reads it', async () => {
 });
 
 it('opens a link', async () => {
-  const { user, device } = await renderChat('Qarang: example.com/dars');
+  const { device } = await renderChat('Qarang: example.com/dars');
 
-  await user.press(screen.getByRole('link', { name: 'example.com/dars' }));
+  await userEvent.press(screen.getByRole('link', { name: 'example.com/dars' }));
 
   expect(device.sharing.openUrl).toHaveBeenCalledWith(
     'https://example.com/dars',
@@ -123,10 +145,10 @@ it('opens a link', async () => {
 });
 
 it('copies a text from the long-press menu', async () => {
-  const { user, device, message } = await renderChat();
-  await user.longPress(message);
+  const { device, message } = await renderChat();
+  await userEvent.longPress(message);
 
-  await pressButton(user, i18n.t('chat.message.copy'));
+  await pressButton(i18n.t('chat.message.copy'));
 
   await waitFor(() =>
     expect(device.sharing.copyText).toHaveBeenCalledWith('Salom'),
@@ -161,9 +183,9 @@ it.each([
   [4000, false],
   [4001, true],
 ])('with %i characters, Send has disabled=%s', async (length, disabled) => {
-  const { user } = await renderChat();
+  await renderChat();
 
-  await typeText(user, '😀'.repeat(length));
+  await typeText('😀'.repeat(length));
 
   expect(
     screen.getByRole('button', {
@@ -174,8 +196,8 @@ it.each([
 });
 
 it('restores a draft after a restart', async () => {
-  const { user, device, conversation } = await renderChat();
-  await typeText(user, 'Ertaga test');
+  const { device, conversation } = await renderChat();
+  await typeText('Ertaga test');
   await waitFor(async () =>
     expect((await device.storage.getAllKeys()).join()).toContain(
       `draft:message:${conversation.id}`,

@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import {
   addConversation,
   storeSentMessage,
@@ -8,7 +9,6 @@ import {
   completeUploads,
   findStatus,
   getSentMessages,
-  pressButton,
   renderConversation,
   sendText,
 } from '../../../test/chat';
@@ -39,8 +39,8 @@ async function renderWithSelectedFile(sizeBytes = 1024) {
       sizeBytes,
     }),
   ]);
-  await pressButton(app.user, i18n.t('chat.attachment.attach'));
-  await pressButton(app.user, i18n.t('chat.attachment.document'));
+  await pressButton(i18n.t('chat.attachment.attach'));
+  await pressButton(i18n.t('chat.attachment.document'));
   return app;
 }
 
@@ -50,7 +50,7 @@ async function renderWithStalledUpload() {
     receivedBytes: 0,
     media: null,
   }));
-  const { user, device } = await renderWithSelectedFile();
+  const { device } = await renderWithSelectedFile();
   device.files.uploadChunk.mockImplementation(
     ({ onProgress, signal }) =>
       new Promise((_, reject) => {
@@ -60,33 +60,33 @@ async function renderWithStalledUpload() {
         );
       }),
   );
-  await pressButton(user, i18n.t('chat.composer.send'));
-  return { user, device };
+  await pressButton(i18n.t('chat.composer.send'));
+  return { device };
 }
 
 it('shows a text as sending until the server acknowledges it', async () => {
   socketServer.handle('message:send', () => new Promise(() => {}));
-  const { user } = await renderConversation(addConversation());
+  await renderConversation(addConversation());
 
-  await sendText(user, 'Salom');
+  await sendText('Salom');
 
   expect(await findStatus('sending')).toBeVisible();
 });
 
 it('shows an acknowledged text once, as sent', async () => {
-  const { user } = await renderConversation(addConversation());
+  await renderConversation(addConversation());
 
-  await sendText(user, ' Salom\n');
+  await sendText(' Salom\n');
 
   await findStatus('sent');
   expect(screen.getAllByText('Salom')).toHaveLength(1);
 });
 
 it('sends the outbox in order after an app kill', async () => {
-  const { user, device } = await renderConversation(addConversation());
+  const { device } = await renderConversation(addConversation());
   await act(async () => socketServer.setReachable(false));
   for (const text of ['Bir', 'Ikki', 'Uch']) {
-    await sendText(user, text);
+    await sendText(text);
   }
   await restartApp(device);
 
@@ -100,8 +100,8 @@ it('repeats the message ID after a lost acknowledgement', async () => {
     socketServer.setReachable(false);
     throw new Error('The acknowledgement was lost.');
   });
-  const { user } = await renderConversation(addConversation());
-  await sendText(user, 'Salom');
+  await renderConversation(addConversation());
+  await sendText('Salom');
   await screen.findByText(i18n.t('chat.conversation.connecting'));
   acceptMessages();
 
@@ -114,24 +114,24 @@ it('repeats the message ID after a lost acknowledgement', async () => {
 
 it('sends a failed message on a tap', async () => {
   refuseMessages();
-  const { user } = await renderConversation(addConversation());
-  await sendText(user, 'Salom');
+  await renderConversation(addConversation());
+  await sendText('Salom');
   await findStatus('failed');
   acceptMessages();
 
-  await pressButton(user, i18n.t('chat.message.tapToResend'));
+  await pressButton(i18n.t('chat.message.tapToResend'));
 
   expect(await findStatus('sent')).toBeVisible();
 });
 
 it('deletes a failed message from its menu', async () => {
   refuseMessages();
-  const { user } = await renderConversation(addConversation());
-  await sendText(user, 'Salom');
+  await renderConversation(addConversation());
+  await sendText('Salom');
   await findStatus('failed');
-  await user.longPress(screen.getByText('Salom'));
+  await userEvent.longPress(screen.getByText('Salom'));
 
-  await pressButton(user, i18n.t('common.actions.delete'));
+  await pressButton(i18n.t('common.actions.delete'));
 
   expect(
     await screen.findByText(i18n.t('chat.conversation.emptyTitle')),
@@ -140,10 +140,10 @@ it('deletes a failed message from its menu', async () => {
 
 it('sends a file with the text as its caption', async () => {
   completeUploads();
-  const { user } = await renderWithSelectedFile();
+  await renderWithSelectedFile();
   await screen.findByText('dars.pdf');
 
-  await sendText(user, 'Uy vazifasi');
+  await sendText('Uy vazifasi');
 
   await findStatus('sent');
   expect(getSentMessages()).toMatchObject([
@@ -164,19 +164,19 @@ it('shows the progress of an upload', async () => {
 });
 
 it('sends a text while an upload is running', async () => {
-  const { user } = await renderWithStalledUpload();
+  await renderWithStalledUpload();
   await screen.findByText('50%');
 
-  await sendText(user, 'Salom');
+  await sendText('Salom');
 
   await waitFor(() => expect(getSentTexts()).toEqual(['Salom']));
 });
 
 it('deletes the stored file of a cancelled upload', async () => {
-  const { user, device } = await renderWithStalledUpload();
+  const { device } = await renderWithStalledUpload();
   await screen.findByText('50%');
 
-  await pressButton(user, i18n.t('chat.attachment.cancelUpload'));
+  await pressButton(i18n.t('chat.attachment.cancelUpload'));
 
   expect(await device.files.list()).toEqual([]);
 });

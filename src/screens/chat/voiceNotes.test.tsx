@@ -1,11 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addConversation, addMessage } from '../../../test/api/handlers/chat';
 import {
   buildMedia,
   completeUploads,
   findStatus,
   getSentMessages,
-  pressButton,
   renderConversation,
 } from '../../../test/chat';
 import type { FakeDevice } from '../../../test/device';
@@ -66,11 +72,11 @@ describe('recording', () => {
   });
 
   it('records without holding for a screen reader', async () => {
-    const { device, user } = await renderConversation(addConversation());
+    const { device } = await renderConversation(addConversation());
     await activateRecordButton();
     await advanceRecording(device, 2000);
 
-    await pressButton(user, i18n.t('chat.composer.send'));
+    await pressButton(i18n.t('chat.composer.send'));
 
     expect(await findStatus('sent')).toBeVisible();
   });
@@ -85,11 +91,11 @@ describe('recording', () => {
   });
 
   it('sends a note that reached the limit with a duration of 300 seconds', async () => {
-    const { device, user } = await renderConversation(addConversation());
+    const { device } = await renderConversation(addConversation());
     await activateRecordButton();
     await advanceRecording(device, 300_900);
 
-    await pressButton(user, i18n.t('chat.composer.send'));
+    await pressButton(i18n.t('chat.composer.send'));
 
     await waitFor(() =>
       expect(getSentMessages()).toMatchObject([{ durationSec: 300 }]),
@@ -119,11 +125,11 @@ describe('recording', () => {
   });
 
   it('links to Settings when the microphone is denied', async () => {
-    const { device, user } = await renderConversation(addConversation());
+    const { device } = await renderConversation(addConversation());
     device.permissions.deny('microphone');
     await activateRecordButton();
 
-    await pressButton(user, i18n.t('common.permissions.openSettings'));
+    await pressButton(i18n.t('common.permissions.openSettings'));
 
     expect(device.permissions.openSettings).toHaveBeenCalled();
   });
@@ -147,8 +153,8 @@ describe('playback', () => {
   }
 
   it('shows the position while playing', async () => {
-    const { user, device } = await renderNotes(1);
-    await pressButton(user, i18n.t('chat.voice.play'));
+    const { device } = await renderNotes(1);
+    await pressButton(i18n.t('chat.voice.play'));
 
     await act(async () => device.audio.emitPlaybackProgress(12_000));
 
@@ -168,10 +174,10 @@ describe('playback', () => {
   });
 
   it('plays one note at a time', async () => {
-    const { user, playButtons } = await renderNotes(2);
+    const { playButtons } = await renderNotes(2);
 
     for (const button of playButtons) {
-      await user.press(button);
+      await userEvent.press(button);
     }
 
     expect(
@@ -180,12 +186,12 @@ describe('playback', () => {
   });
 
   it('reports a note that cannot be played', async () => {
-    const { user, device } = await renderNotes(1);
+    const { device } = await renderNotes(1);
     device.audio.startPlayback.mockRejectedValue(
       new Error('Unsupported format.'),
     );
 
-    await pressButton(user, i18n.t('chat.voice.play'));
+    await pressButton(i18n.t('chat.voice.play'));
 
     expect(
       await screen.findByText(i18n.t('chat.voice.playbackFailed')),

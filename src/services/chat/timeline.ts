@@ -79,7 +79,11 @@ export function describeAttachment({ media, outboxItem }: DisplayMessage): {
   };
 }
 
-/** `unreadRange` holds the sequences after `start`, up to and including `end`. Rows are newest first. */
+function getDayStart(time: string): number {
+  return new Date(time).setHours(0, 0, 0, 0);
+}
+
+/** `unreadRange` holds the sequences after `start`, up to and including `end`. */
 export function buildTimeline(
   messages: Message[],
   outboxItems: OutboxItem[],
@@ -102,10 +106,15 @@ export function buildTimeline(
   ];
 
   const rows: TimelineRow[] = [];
-  let latestDayStart = 0;
+  // The first day gets its separator once the history before it is known, so no row ever moves.
+  const [firstMessage] = messages;
+  let latestDayStart =
+    firstMessage && firstMessage.sequence > 1
+      ? getDayStart(firstMessage.sentAt)
+      : 0;
   for (const message of displayMessages) {
     // An unsent message may be older than the committed ones above it. It repeats no day.
-    const dayStart = new Date(message.sentAt).setHours(0, 0, 0, 0);
+    const dayStart = getDayStart(message.sentAt);
     if (dayStart > latestDayStart) {
       rows.push({ key: `day-${dayStart}`, type: 'day', date: message.sentAt });
       latestDayStart = dayStart;
@@ -115,7 +124,7 @@ export function buildTimeline(
     }
     rows.push({ key: message.id, type: 'message', message });
   }
-  return rows.reverse();
+  return rows;
 }
 
 export interface ConversationPreview {
