@@ -13,9 +13,14 @@ import { InstitutionLogo } from '../InstitutionLogo';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { SkeletonBlock } from '../Skeleton';
 
-// The bar's width that the logo, chevron, bell and gaps take, and a title character's mean width.
+// The width that the logo, chevron, bell and gaps take from the bar.
 const RESERVED_WIDTH = 194;
-const CHARACTER_WIDTH = 8.4;
+
+/** Measuring the text instead would change the layout after the first frame. */
+function estimateTitleWidth(title: string): number {
+  const meanCharacterWidth = /[а-я]/i.test(title) ? 9.6 : 8.4;
+  return title.length * meanCharacterWidth;
+}
 
 /** The institution selector and the bell, at the top of Courses. */
 export function BrandBar(): ReactElement {
@@ -28,7 +33,7 @@ export function BrandBar(): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   // A long name takes the caption's line instead of being truncated.
   const isTitleLong =
-    title.length * CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+    estimateTitleWidth(title) * fontScale > width - RESERVED_WIDTH;
   return (
     <View style={styles.bar}>
       {isPending ? (
