@@ -1,12 +1,8 @@
-import FilePlus from 'lucide-react-native/icons/file-plus';
-import Image from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
-import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMaterialPickers } from '../../hooks/media/useMaterialPickers';
 import type { Material } from '../../hooks/queries/materials';
 import { requireOnline } from '../../services/requireOnline';
 import { useUploads } from '../../store/uploads';
@@ -17,6 +13,7 @@ import { CardSegment } from '../Card';
 import { SectionHeader } from '../SectionHeader';
 import { filterPendingUploads, MaterialEntryRow } from './MaterialEntryRow';
 import { useMaterialMenu } from './useMaterialMenu';
+import { useMaterialSources } from './useMaterialSources';
 import { VideoLinkSheet } from './VideoLinkSheet';
 
 export interface LessonMaterialsProps {
@@ -38,7 +35,7 @@ export function LessonMaterials({
   ensureLessonSaved,
 }: LessonMaterialsProps): ReactElement | null {
   const { t } = useTranslation();
-  const pickers = useMaterialPickers();
+  const { video, file, photo } = useMaterialSources(courseId, lessonId);
   const { openMenu, menu } = useMaterialMenu();
   const [openSheet, setOpenSheet] = useState<'sources' | 'link' | null>(null);
   const uploads = filterPendingUploads(useUploads({ lessonId }), materials);
@@ -53,33 +50,12 @@ export function LessonMaterials({
     }
   }
 
-  const target = { courseId, lessonId, isTextbook: false };
-  const sources: SheetAction[] = [
-    {
-      label: t('materials.add.video'),
-      description: t('materials.add.videoNote'),
-      icon: Video,
-      onPress: () => pickers.addVideo(target),
-    },
-    {
-      label: t('materials.add.link'),
-      description: t('materials.add.linkNote'),
-      icon: Link,
-      onPress: () => setOpenSheet('link'),
-    },
-    {
-      label: t('materials.add.file'),
-      description: t('materials.add.fileNote'),
-      icon: FilePlus,
-      onPress: () => pickers.addDocuments(target),
-    },
-    {
-      label: t('materials.add.photo'),
-      description: t('materials.add.photoNote'),
-      icon: Image,
-      onPress: () => pickers.addPhoto(target),
-    },
-  ];
+  const link: SheetAction = {
+    label: t('materials.add.link'),
+    description: t('materials.add.linkNote'),
+    icon: Link,
+    onPress: () => setOpenSheet('link'),
+  };
 
   return (
     <View style={styles.section}>
@@ -105,7 +81,7 @@ export function LessonMaterials({
       <ActionSheet
         isVisible={openSheet === 'sources'}
         title={t('materials.add.title')}
-        actions={sources}
+        actions={[video, link, file, photo]}
         onClose={() => setOpenSheet(null)}
       />
       <VideoLinkSheet
