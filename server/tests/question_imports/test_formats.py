@@ -134,6 +134,7 @@ def test_missing_hemis_separator_is_repaired_and_reported(text):
     [
         ("a?|====|x|====|y", (1, "no_correct_option")),
         ("Fizika||a?|====|#x|====|y", (1, "unrecognized_line")),
+        ("a?|====|#x|====|y||Tuzuvchi: Karimov", (7, "unrecognized_line")),
         ("Fizika|1. a?|A) *x|B) y", (1, "unrecognized_line")),
         ("// izoh|# a?|+ x|- y", (1, "unrecognized_line")),
         ("1. a?|A) *x|B) y|II bob|2. b?|A) *x|B) y", (4, "unrecognized_line")),

@@ -3,13 +3,16 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { TestSummary } from '../../hooks/queries/tests';
 import { formatDateTime } from '../../i18n/format';
 import { createStyles, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+
+// The widths that fit the labels, and together fit a 320 dp screen. A date may wrap.
+const MIN_TILE_WIDTHS = { timeLimitMin: 76, opensAt: 100, closesAt: 100 };
 
 export type Schedule = Pick<
   TestSummary,
@@ -30,6 +33,7 @@ export function ScheduleTiles({
 }: ScheduleTilesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const tiles = [
     {
       field: 'timeLimitMin',
@@ -63,6 +67,7 @@ export function ScheduleTiles({
           accessibilityLabel={`${label}: ${value}`}
           style={[
             styles.tile,
+            { flexBasis: MIN_TILE_WIDTHS[field] * fontScale },
             field === 'closesAt' && isClosingInvalid && styles.invalid,
           ]}
         >

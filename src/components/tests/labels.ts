@@ -6,6 +6,10 @@ import { i18n } from '../../i18n';
 import { formatDateTime, formatNumber } from '../../i18n/format';
 import { MAX_TITLE_LENGTH } from './limits';
 
+function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function formatPoints(points: number): string {
   const count = Number(points.toFixed(2));
   return i18n.t('tests.pointCount', { count, value: formatNumber(count) });
@@ -16,7 +20,12 @@ export function formatTestSize({
   questionCount,
   maxScore,
 }: Pick<TestSummary, 'questionCount' | 'maxScore'>): string {
-  return `${i18n.t('tests.questionCount', { count: questionCount })} · ${formatPoints(maxScore)}`;
+  return [
+    i18n.t('tests.questionCount', { count: questionCount }),
+    formatPoints(maxScore),
+  ]
+    .map(preventWrapping)
+    .join(' · ');
 }
 
 export function formatCopyTitle(title: string): string {

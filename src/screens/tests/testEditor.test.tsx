@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addCourse } from '../../../test/api/handlers/courses';
 import { addTest } from '../../../test/api/handlers/tests';
 import { apiServer } from '../../../test/api/server';
@@ -9,9 +10,6 @@ import type { Schemas } from '../../services/api/types';
 const SUM = { text: '2 + 2', options: ['3', '4', '5'], correct: [1] };
 const PRODUCT = { text: '7 × 8', options: ['54', '56'], correct: [1] };
 
-const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name });
-
 async function openEditor(
   questions: Schemas['QuestionRequest'][] = [SUM],
   values: Partial<Schemas['CourseTestSummary']> = {},
@@ -21,22 +19,20 @@ async function openEditor(
   const { user, device } = await renderApp();
   await openScreen('TestEditor', params);
   await screen.findByRole('heading', { name: test.title });
-  const press = async (name: string | RegExp) =>
-    user.press(await findButton(name));
   async function saveDraft() {
-    await press('Qoralamani saqlash');
+    await pressButton('Qoralamani saqlash');
     await screen.findByText('Qoralama saqlandi');
     return test;
   }
-  return { test, params, user, device, press, saveDraft };
+  return { test, params, user, device, saveDraft };
 }
 
 describe('editing questions', () => {
   it('keeps the correct option marked when an option above it is deleted', async () => {
-    const { press, saveDraft } = await openEditor();
-    await press(/2 \+ 2/);
+    const { saveDraft } = await openEditor();
+    await pressButton(/2 \+ 2/);
 
-    await press('1-variantni oʻchirish');
+    await pressButton('1-variantni oʻchirish');
 
     expect((await saveDraft()).questions).toMatchObject([
       { options: ['4', '5'], correct: [0] },
@@ -44,8 +40,8 @@ describe('editing questions', () => {
   });
 
   it('moves the mark of a single-answer question', async () => {
-    const { user, press, saveDraft } = await openEditor();
-    await press(/2 \+ 2/);
+    const { user, saveDraft } = await openEditor();
+    await pressButton(/2 \+ 2/);
 
     await user.press(screen.getByRole('radio', { name: '3-variant toʻgʻri' }));
 
@@ -53,10 +49,8 @@ describe('editing questions', () => {
   });
 
   it('adds a mark to a multi-answer question', async () => {
-    const { user, press, saveDraft } = await openEditor([
-      { ...SUM, multi: true },
-    ]);
-    await press(/2 \+ 2/);
+    const { user, saveDraft } = await openEditor([{ ...SUM, multi: true }]);
+    await pressButton(/2 \+ 2/);
 
     await user.press(
       screen.getByRole('checkbox', { name: '3-variant toʻgʻri' }),
@@ -66,10 +60,10 @@ describe('editing questions', () => {
   });
 
   it('offers no ninth option', async () => {
-    const { press } = await openEditor([{ ...SUM, options: [...'1234567'] }]);
-    await press(/2 \+ 2/);
+    await openEditor([{ ...SUM, options: [...'1234567'] }]);
+    await pressButton(/2 \+ 2/);
 
-    await press('Variant qoʻshish');
+    await pressButton('Variant qoʻshish');
 
     expect(
       screen.queryByRole('button', { name: 'Variant qoʻshish' }),
@@ -80,10 +74,10 @@ describe('editing questions', () => {
     ['Pastga koʻchirish', ['7 × 8', '2 + 2']],
     ['Savoldan nusxa olish', ['2 + 2', '2 + 2', '7 × 8']],
   ])('applies "%s" to the open question', async (actionName, expected) => {
-    const { press, saveDraft } = await openEditor([SUM, PRODUCT]);
-    await press(/2 \+ 2/);
+    const { saveDraft } = await openEditor([SUM, PRODUCT]);
+    await pressButton(/2 \+ 2/);
 
-    await press(actionName);
+    await pressButton(actionName);
 
     expect((await saveDraft()).questions.map(({ text }) => text)).toEqual(
       expected,
@@ -91,18 +85,18 @@ describe('editing questions', () => {
   });
 
   it('deletes a question after confirmation', async () => {
-    const { press, saveDraft } = await openEditor([SUM, PRODUCT]);
-    await press(/2 \+ 2/);
+    const { saveDraft } = await openEditor([SUM, PRODUCT]);
+    await pressButton(/2 \+ 2/);
 
-    await press('Savolni oʻchirish');
-    await press('Oʻchirish');
+    await pressButton('Savolni oʻchirish');
+    await pressButton('Oʻchirish');
 
     expect((await saveDraft()).questions).toMatchObject([PRODUCT]);
   });
 
   it('re-renders only the edited question of 200', async () => {
-    const { press } = await openEditor([SUM, ...Array(199).fill(PRODUCT)]);
-    await press(/2 \+ 2/);
+    await openEditor([SUM, ...Array(199).fill(PRODUCT)]);
+    await pressButton(/2 \+ 2/);
     // Every question validates itself when it renders.
     const validationSpy = jest.spyOn(questionValidation, 'findQuestionError');
 
@@ -117,9 +111,9 @@ describe('editing questions', () => {
 
 describe('saving and publishing', () => {
   it('saves an unfinished question in a draft', async () => {
-    const { press, saveDraft } = await openEditor();
+    const { saveDraft } = await openEditor();
 
-    await press('Savol qoʻshish');
+    await pressButton('Savol qoʻshish');
 
     expect((await saveDraft()).questions[1]).toMatchObject({
       text: '',
@@ -128,46 +122,43 @@ describe('saving and publishing', () => {
   });
 
   it('opens the first faulty question instead of publishing', async () => {
-    const { test, press } = await openEditor([
-      SUM,
-      { ...PRODUCT, correct: [] },
-    ]);
+    const { test } = await openEditor([SUM, { ...PRODUCT, correct: [] }]);
 
-    await press('Eʼlon qilish');
+    await pressButton('Eʼlon qilish');
 
     expect(screen.getByLabelText('Savol matni')).toHaveDisplayValue('7 × 8');
     expect(test.status).toBe('draft');
   });
 
   it('refuses to make a published test incomplete', async () => {
-    const { press } = await openEditor([SUM], {
+    await openEditor([SUM], {
       status: 'published',
       phase: 'open',
     });
-    await press('Savol qoʻshish');
+    await pressButton('Savol qoʻshish');
 
-    await press('Saqlash');
+    await pressButton('Saqlash');
 
     expect(await screen.findByText('2-savolni tekshiring')).toBeVisible();
   });
 
   it('keeps the edits when the save fails', async () => {
-    const { press, saveDraft } = await openEditor();
+    const { saveDraft } = await openEditor();
     apiServer.fail('put', '/tests/{id}', { once: true });
     fireEvent.changeText(screen.getByLabelText('Test nomi'), 'Nazorat');
 
-    await press('Qoralamani saqlash');
+    await pressButton('Qoralamani saqlash');
     await screen.findByText(/Serverda xatolik/);
 
     expect((await saveDraft()).title).toBe('Nazorat');
   });
 
   it('refuses a save while offline', async () => {
-    const { device, press } = await openEditor();
+    const { device } = await openEditor();
     fireEvent.changeText(screen.getByLabelText('Test nomi'), 'Nazorat');
     await act(async () => device.connectivity.setConnected(false));
 
-    await press('Qoralamani saqlash');
+    await pressButton('Qoralamani saqlash');
 
     expect(apiServer.getRequestBodies('put', '/tests/{id}')).toEqual([]);
   });
@@ -188,10 +179,10 @@ describe('saving and publishing', () => {
   });
 
   it('asks before leaving with unsaved edits', async () => {
-    const { press } = await openEditor();
+    await openEditor();
     fireEvent.changeText(screen.getByLabelText('Test nomi'), 'Nazorat');
 
-    await press('Orqaga');
+    await pressButton('Orqaga');
 
     expect(await screen.findByText('Oʻzgarishlar saqlanmagan')).toBeVisible();
   });
@@ -215,10 +206,10 @@ describe('a locked test', () => {
   });
 
   it('closes after confirmation', async () => {
-    const { test, press } = await openEditor([SUM], LOCKED);
+    const { test } = await openEditor([SUM], LOCKED);
 
-    await press('Testni yopish');
-    await press('Ha, yopish');
+    await pressButton('Testni yopish');
+    await pressButton('Ha, yopish');
 
     await screen.findByText('Test yopildi');
     expect(test.status).toBe('closed');

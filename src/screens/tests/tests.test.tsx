@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addCourse } from '../../../test/api/handlers/courses';
 import { addTest } from '../../../test/api/handlers/tests';
 import { apiServer } from '../../../test/api/server';
@@ -11,11 +12,9 @@ async function openTests(values?: Partial<Schemas['CourseTestSummary']>) {
   if (values) {
     addTest({ courseId, ...values });
   }
-  const { user, device } = await renderApp();
+  const app = await renderApp();
   await openScreen('CourseDetail', { courseId, tab: 'Tests' });
-  const press = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
-  return { user, device, press };
+  return app;
 }
 
 describe('Tests tab', () => {
@@ -33,9 +32,9 @@ describe('Tests tab', () => {
   });
 
   it('opens a draft in the editor', async () => {
-    const { press } = await openTests({});
+    await openTests({});
 
-    await press(/Kvadrat/);
+    await pressButton(/Kvadrat/);
 
     expect(await screen.findByLabelText('Test nomi')).toHaveDisplayValue(
       'Kvadrat tenglamalar',
@@ -43,22 +42,22 @@ describe('Tests tab', () => {
   });
 
   it('removes a deleted draft from the list', async () => {
-    const { press } = await openTests({});
-    await press(/Kvadrat/);
-    await press('Test amallari');
+    await openTests({});
+    await pressButton(/Kvadrat/);
+    await pressButton('Test amallari');
 
-    await press('Testni oʻchirish');
-    await press('Oʻchirish');
+    await pressButton('Testni oʻchirish');
+    await pressButton('Oʻchirish');
 
     expect(await screen.findByText('Hali testlar yoʻq')).toBeVisible();
   });
 
   it('blocks test creation while offline', async () => {
-    const { device, press } = await openTests();
+    const { device } = await openTests();
     await screen.findByText('Hali testlar yoʻq');
     await act(async () => device.connectivity.setConnected(false));
 
-    await press('Test yaratish');
+    await pressButton('Test yaratish');
 
     expect(screen.queryByLabelText('Test nomi')).toBeNull();
   });
@@ -96,8 +95,8 @@ describe('question import', () => {
     apiServer.handle('post', '/question-imports', () => result);
     const app = await openTests();
     app.device.sharing.readClipboardText.mockResolvedValue('savollar');
-    await app.press('Savollarni import qilish');
-    await app.press('Buferdan joylash');
+    await pressButton('Savollarni import qilish');
+    await pressButton('Buferdan joylash');
     return app;
   }
 
@@ -110,9 +109,9 @@ describe('question import', () => {
   });
 
   it('adds an unmarked question unmarked and flagged', async () => {
-    const { press } = await pasteBank(UNMARKED_IMPORT);
+    await pasteBank(UNMARKED_IMPORT);
 
-    await press('1 ta savolni qoʻshish');
+    await pressButton('1 ta savolni qoʻshish');
 
     expect(
       await screen.findByRole('button', { name: /Poytaxt/ }),
@@ -136,13 +135,13 @@ describe('question import', () => {
   });
 
   it('refuses a file over 5 MB', async () => {
-    const { device, press } = await openTests();
+    const { device } = await openTests();
     device.pickers.pickDocuments.mockResolvedValue([
       createLocalFile({ sizeBytes: 5 * 1024 * 1024 + 1 }),
     ]);
-    await press('Savollarni import qilish');
+    await pressButton('Savollarni import qilish');
 
-    await press(/Fayl tanlash/);
+    await pressButton(/Fayl tanlash/);
 
     expect(await screen.findByText(/Fayl 5 MB dan katta/)).toBeVisible();
   });

@@ -149,6 +149,10 @@ def parse_hemis(lines: Sequence[Line]) -> ParsedBank:
             stem_index = find_stem_index(block[0])
             bank.unrecognized_lines += block[0][:stem_index]
             block[0] = block[0][stem_index:]
+        is_last = block is blocks[-1] and len(block) > 2
+        if is_last and (footer_index := find_last_paragraph_index(block[-1])):
+            bank.unrecognized_lines += block[-1][footer_index:]
+            block[-1] = block[-1][:footer_index]
         parts = split_merged_questions(block)
         for part in parts:
             repaired = split_merged_options(part, usual_option_count)

@@ -1,13 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { spacing } from '../../../theme';
-import { AppText } from '../../AppText';
+import { EmptyState } from '../../EmptyState';
 import { ScreenList } from '../../ScreenList';
 import { FOCUSED_INPUT_OFFSET } from '../../ScreenScroll';
 import type { EditorStore } from './editorStore';
@@ -69,12 +70,12 @@ export function QuestionList({ store }: QuestionListProps): ReactElement {
       keyboardDismissMode="interactive"
       ListHeaderComponent={<TestSettings store={store} />}
       ListEmptyComponent={
-        <AppText color="textSecondary" align="center" style={styles.empty}>
-          {t('tests.editor.noQuestions')}
-        </AppText>
+        <EmptyState
+          icon={ListChecks}
+          title={t('tests.editor.noQuestionsTitle')}
+          message={t('tests.editor.noQuestions')}
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ empty: { padding: spacing.xxl } });
