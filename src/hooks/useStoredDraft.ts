@@ -22,6 +22,8 @@ export function useStoredDraft<Value>(name: string): StoredDraft<Value> {
   useEffect(() => {
     void accountStorage
       .getItem(key)
+      // Android cannot read a row of over 2 MB. The editor must still open.
+      .catch(() => null)
       .then(json => setRestored(json === null ? null : JSON.parse(json)));
   }, [key]);
 
