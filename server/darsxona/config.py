@@ -1,10 +1,12 @@
 """Settings, read from the environment."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+TURN_URLS_PATTERN = r"^\s*turns?:[^\s,/]+\s*(,\s*turns?:[^\s,/]+\s*)*$"
 
 
 class Settings(BaseSettings):
@@ -32,5 +34,11 @@ class Settings(BaseSettings):
     sms_gateway_url: str | None = None
     sms_gateway_token: SecretStr | None = None
 
-    turn_url: str | None = None
+    turn_url: Annotated[str, Field(pattern=TURN_URLS_PATTERN)] | None = None
     turn_secret: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def require_turn_secret(self) -> Self:
+        if self.turn_url and not self.turn_secret:
+            raise ValueError("TURN_SECRET is required when TURN_URL is set.")
+        return self

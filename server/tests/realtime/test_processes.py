@@ -1,37 +1,69 @@
 """Delivery between two gunicorn processes that share PostgreSQL and Redis."""
 
 import os
+import re
+import signal
 import socket
 import subprocess
 import sys
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from queue import Queue
+from threading import Timer
 
 import httpx
 import pytest
 from socketio import Client
+from sqlalchemy import update
 
+from darsxona.calls.models import Call
+from darsxona.calls.service import RING_TIMEOUT
+from darsxona.extensions import db
 from tests.chat.factories import build_message
 from tests.clients import create_token
 
 TIMEOUT_SEC = 60
 
 
-@contextmanager
-def run_server(settings):
-    """Yield the URL of a server process. Requests wait in the listen queue until it is ready."""
-    environment = os.environ | {
+def build_environment(settings):
+    return os.environ | {
         "DATABASE_URL": settings.database_url,
         "REDIS_KEY_PREFIX": settings.redis_key_prefix,
         "MEDIA_DIRECTORY": str(settings.media_directory),
     }
+
+
+@contextmanager
+def run_worker(settings, schedule_path):
+    """Yield once a Celery worker with beat has swept calls, and kill it afterwards."""
+    options = f"--app dev.wsgi:celery worker --beat --schedule {schedule_path} --pool solo"
+    with subprocess.Popen(
+        [sys.executable, "-m", "celery", *options.split(), "--without-mingle", "--loglevel=info"],
+        cwd=Path(__file__).parents[2],
+        env=build_environment(settings),
+        stderr=subprocess.PIPE,
+        text=True,
+        start_new_session=True,
+    ) as process:
+        watchdog = Timer(TIMEOUT_SEC, os.killpg, (process.pid, signal.SIGKILL))
+        watchdog.start()
+        try:
+            assert any(re.search(r"sweep_calls.* succeeded", line) for line in process.stderr)
+            yield
+        finally:
+            watchdog.cancel()
+            os.killpg(process.pid, signal.SIGKILL)
+
+
+@contextmanager
+def run_server(settings):
+    """Yield the URL of a server process. Requests wait in the listen queue until it is ready."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         options = f"--worker-class gevent --graceful-timeout 1 --bind fd://{listener.fileno()}"
         with subprocess.Popen(
             [sys.executable, "-m", "gunicorn", "dev.wsgi:app", *options.split()],
             cwd=Path(__file__).parents[2],
-            env=environment,
+            env=build_environment(settings),
             pass_fds=[listener.fileno()],
         ) as process:
             try:
@@ -107,3 +139,16 @@ def test_200_messages_across_disconnects_arrive_once_in_order(
         fetch_missed_messages(receiver_url)
 
     assert [message["id"] for message in received] == [message["id"] for message in messages]
+
+
+def test_call_is_missed_across_a_worker_restart(
+    server_urls, settings, teacher, conversation, tmp_path
+):
+    with open_socket(server_urls[0], create_token(teacher), "message:new") as (caller, messages):
+        with run_worker(settings, tmp_path / "first-schedule"):
+            caller.call("call:start", {"conversationId": str(conversation.id)})
+        db.session.execute(update(Call).values(deadline_at=Call.deadline_at - RING_TIMEOUT))
+        db.session.commit()
+
+        with run_worker(settings, tmp_path / "second-schedule"):
+            assert messages.get(timeout=TIMEOUT_SEC)["callOutcome"] == "missed"
