@@ -7,25 +7,29 @@ import {
   type MediaStream,
 } from 'react-native-webrtc';
 import type { CallAudioMode, CallMedia } from '../callMedia';
+import { startCallService, stopCallService } from './callService';
 
 const VIDEO_FORMAT = { width: 960, height: 540, frameRate: 24 };
 const VIBRATION_PATTERN_MS = [0, 800, 1200, 800, 1200, 800];
-const UNLIMITED_DURATION = -1;
+/** Android pauses JavaScript timers in the background, so the native side also limits the ringtone. */
+const RINGTONE_DURATION_SEC = 45;
 
 function setAudioMode(mode: CallAudioMode): void {
   InCallManager.stopRingtone();
   InCallManager.stopRingback();
   if (mode === 'off') {
     InCallManager.stop();
+    stopCallService();
   } else if (mode === 'ringtone') {
     InCallManager.startRingtone(
       '_DEFAULT_',
       VIBRATION_PATTERN_MS,
       'default',
-      UNLIMITED_DURATION,
+      RINGTONE_DURATION_SEC,
     );
   } else {
     InCallManager.start({ media: 'video' });
+    startCallService();
     if (mode === 'ringback') {
       InCallManager.startRingback('_DTMF_');
     }
