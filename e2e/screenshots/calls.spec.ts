@@ -17,11 +17,7 @@ import {
   pressSimulatorButton,
 } from '../support/calls';
 import { createChat, openChat, sendStudentTexts } from '../support/chat';
-import {
-  defineScreenshots,
-  stallRequests,
-  type Scene,
-} from '../support/screenshots';
+import { defineScreenshots, type Scene } from '../support/screenshots';
 
 test.afterEach(closeSimulators);
 
@@ -49,11 +45,18 @@ defineScreenshots('an answered call', async scene => {
 
   await pressSimulatorButton(simulator, 'Call');
   await captureText(scene, 'call-incoming', t('calls.phases.incoming'));
-  const resumeRequests = await stallRequests(page, /ice-servers/);
+  // The next stream never opens, which holds the call in the connecting phase.
+  await page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const { getUserMedia } = mediaDevices;
+    mediaDevices.getUserMedia = () => {
+      mediaDevices.getUserMedia = getUserMedia;
+      return new Promise(() => {});
+    };
+  });
   await pressButton(page, t('calls.actions.answer'));
   await captureText(scene, 'call-connecting', t('calls.phases.connecting'));
   await pressSimulatorButton(simulator, 'Hang up');
-  await resumeRequests();
 
   await pressButton(page, t('chat.conversation.call'));
   await captureText(scene, 'call-outgoing', t('calls.phases.outgoing'));

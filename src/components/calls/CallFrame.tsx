@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, sizes, spacing } from '../../theme';
+import { callColors } from '../../theme/calls';
 import { Wash } from '../Screen/Wash';
 
 export interface CallFrameProps {
@@ -32,6 +33,9 @@ export function CallFrame({
     >
       <Wash />
       {backdrop}
+      {backdrop ? (
+        <View style={[styles.statusBarScrim, { height: top }]} />
+      ) : null}
       <View style={styles.header}>{header}</View>
       <View style={styles.body}>
         <ScrollView contentContainerStyle={styles.content}>
@@ -46,6 +50,13 @@ export function CallFrame({
 
 const useStyles = createStyles(colors => ({
   frame: { flex: 1, backgroundColor: colors.background },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: callColors.scrim,
+  },
   header: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
   body: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: sizes.gutter },

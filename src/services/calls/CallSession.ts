@@ -249,10 +249,11 @@ export class CallSession {
 
   /** Ends the call on this side's initiative. */
   private abort(ending: CallEnding, errorCode?: string): void {
-    if (this.isKnownToServer && !this.isEnded) {
+    const isOpenOnServer = this.isKnownToServer && !this.isEnded;
+    this.finish(ending, errorCode);
+    if (isOpenOnServer) {
       this.options.requestEnd(this.callId);
     }
-    this.finish(ending, errorCode);
   }
 
   /** The only teardown. It is idempotent, and does not wait for the server. */
@@ -270,11 +271,14 @@ export class CallSession {
       remoteStream: null,
     });
     this.timers.forEach(timer => clearInterval(timer));
-    this.mediaSession?.close();
-    this.mediaSession = null;
-    if (localStream) {
-      this.options.media.releaseStream(localStream);
+    try {
+      this.mediaSession?.close();
+    } finally {
+      this.mediaSession = null;
+      if (localStream) {
+        this.options.media.releaseStream(localStream);
+      }
+      this.options.media.setAudioMode('off');
     }
-    this.options.media.setAudioMode('off');
   }
 }
