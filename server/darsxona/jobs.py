@@ -39,6 +39,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         task_acks_late=True,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
+        worker_enable_remote_control=False,
     )
 
 

@@ -63,7 +63,6 @@ def session_app(settings):
     # Flask-SocketIO's test client requires an in-process manager.
     socketio.server.manager = Manager()
     socketio.server.manager.set_server(socketio.server)
-    app.extensions["event_publisher"] = socketio.server
     with app.app_context():
         upgrade()
     return app

@@ -3,13 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from flask import current_app
 from sqlalchemy import ColumnElement, delete, select
 
 from darsxona.auth.models import AuthSession
 from darsxona.auth.sessions import Account
 from darsxona.clock import get_current_time
-from darsxona.extensions import db
+from darsxona.extensions import db, socketio
 from darsxona.realtime.models import SocketConnection
 
 
@@ -28,7 +27,7 @@ def remove_connections(socket_ids: Sequence[str]) -> None:
 def disconnect_sockets(condition: ColumnElement[bool]) -> Sequence[str]:
     socket_ids = db.session.scalars(select(SocketConnection.socket_id).where(condition)).all()
     for socket_id in socket_ids:
-        current_app.extensions["event_publisher"].disconnect(socket_id)
+        socketio.server.disconnect(socket_id)
     return socket_ids
 
 

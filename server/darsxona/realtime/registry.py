@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from flask import current_app, session
+from flask import session
 from pydantic import BaseModel, ValidationError
 from pydantic.json_schema import JsonSchemaMode, models_json_schema
 
@@ -32,10 +32,8 @@ class ServerEvent(Generic[PayloadType]):
         server_event_schemas[name] = payload_schema
 
     def publish(self, account_id: UUID, payload: PayloadType) -> None:
-        """Call after the commit. The event is dropped if Redis is unavailable."""
-        current_app.extensions["event_publisher"].emit(
-            self.name, payload.model_dump(mode="json"), to=get_account_room(account_id)
-        )
+        """Call after the commit. Without Redis, only this process's sockets receive it."""
+        socketio.emit(self.name, payload.model_dump(mode="json"), to=get_account_room(account_id))
 
 
 def register_client_event(
