@@ -1,0 +1,8 @@
+"""gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the worker count."""
+
+worker_class = "gevent"
+# An open socket occupies one connection of a worker.
+worker_connections = 5000
+keepalive = 75
+graceful_timeout = 10
+control_socket_disable = True
