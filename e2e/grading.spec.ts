@@ -128,11 +128,7 @@ test('Close submits the saved answers of an open attempt', async ({ page }) => {
 
   await pressButton(page, 'Test amallari');
   await pressButton(page, 'Testni yopish');
-  await findText(page, 'Test yopilsinmi?').waitFor();
-  await page
-    .getByRole('button', { name: 'Yopish', exact: true })
-    .last()
-    .click();
+  await pressButton(page, 'Ha, yopish');
 
   await expect(findRow(page, 'Madina')).toContainText('2 / 2');
 });

@@ -175,7 +175,7 @@ const useStyles = createStyles(colors => ({
   rank: { width: 52 },
   student: { flex: 1 },
   totalPoints: { minWidth: 52 },
-  averageGrade: { width: 80 },
+  averageGrade: { width: 80, paddingLeft: 6 },
   number: { fontVariant: ['tabular-nums'] },
   badge: {
     minWidth: 28,
