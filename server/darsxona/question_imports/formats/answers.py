@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
 from darsxona.question_imports.formats.labels import LETTER, Label, get_label_key
-from darsxona.question_imports.limits import check_part_count
+from darsxona.question_imports.limits import MAX_PART_COUNT, check_part_count
 from darsxona.question_imports.parsed import Line
 
 CORRECT_WORD = r"(?:to\W?[ʻʼ]?g\W?[ʻʼ]?ri|т[ўу][ғг]ри|правильн\w\w|верн\w\w|correct|right)"
@@ -56,7 +56,7 @@ def split_inline_answers(lines: Sequence[Line]) -> Iterator[Line]:
 def find_labels(symbols: Sequence[str], labels: Sequence[Label]) -> list[int]:
     keys = [label.key for label in labels]
     indexes = set()
-    for symbol in symbols:
+    for symbol in set(symbols):
         if keys.count(get_label_key(symbol)) != 1:
             return []
         index = keys.index(get_label_key(symbol))
@@ -85,7 +85,9 @@ def parse_key_line(line: Line) -> list[KeyEntry]:
     """Parse `1-B 2-A`, which may follow a heading on the same line."""
     heading = KEY_HEADING.match(line.text)
     text = line.text[heading.end() :] if heading else line.text
-    if not text.lstrip()[:1].isdigit() or KEY_ENTRY.sub("", text).strip(KEY_PUNCTUATION):
+    if not text.lstrip()[:1].isdigit():
+        return []
+    if KEY_ENTRY.sub("", text, MAX_PART_COUNT).strip(KEY_PUNCTUATION):
         return []
     return [KeyEntry(line, int(number), value) for number, value in KEY_ENTRY.findall(text)]
 

@@ -54,27 +54,29 @@ def parse_block(lines: Sequence[Line], bank: ParsedBank, *, are_wrong_signed: bo
     stem = [first_line._replace(text=parse_question_number(first_text)[1])]
     question = ParsedQuestion(first_line.number, "")
     matches: list[re.Match[str]] = []
+    option_lines: list[list[str]] = []
     for line in other_lines:
         if match := OPTION.match(line.text):
             if match["sign"] == "+":
-                question.correct.append(len(question.options))
-            question.options.append(match["text"])
+                question.correct.append(len(option_lines))
+            option_lines.append([match["text"]])
             matches.append(match)
         elif PICTURE_REFERENCE.fullmatch(line.text):
             stem.append(line._replace(text=UNREADABLE_PICTURE))
-        elif question.options and (line.follows_blank or line.text.lstrip().startswith("//")):
+        elif option_lines and (line.follows_blank or line.text.lstrip().startswith("//")):
             bank.unrecognized_lines.append(line)
         elif not are_wrong_signed and stem[-1].text:
-            question.options.append(line.text.strip())
+            option_lines.append([line.text])
             question.problem_codes.add(ImportProblemCode.IRREGULAR_STRUCTURE)
-        elif question.options:
-            question.options[-1] = f"{question.options[-1]}\n{line.text}".strip()
+        elif option_lines:
+            option_lines[-1].append(line.text)
             question.problem_codes.add(ImportProblemCode.IRREGULAR_STRUCTURE)
         else:
             stem.append(line)
     if has_ambiguous_sign(matches):
         question.problem_codes.add(ImportProblemCode.IRREGULAR_STRUCTURE)
     question.text = join_lines(stem)
+    question.options = ["\n".join(texts).strip() for texts in option_lines]
     bank.questions.append(question)
 
 
