@@ -3,6 +3,7 @@ import {
   createCourse,
   createTeacher,
   openAccount,
+  SEEDED_COURSE_TITLES,
   SEEDED_TEACHER_EMAILS,
 } from '../support/accounts';
 import {
@@ -20,7 +21,6 @@ import {
   stallRequests,
 } from '../support/screenshots';
 
-const SEEDED_COURSE_TITLES = { uz: 'Algebra, 9-A', ru: 'Физика, 10-Б' };
 const LONG_TITLES = {
   uz: 'Oliy taʼlim muassasalariga kirish imtihonlariga tayyorgarlik: algebra va matematik analiz asoslari',
   ru: 'Подготовка к вступительным экзаменам: дифференциальное исчисление и начала математического анализа',

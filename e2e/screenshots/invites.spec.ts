@@ -3,6 +3,7 @@ import {
   createStudent,
   createTeacher,
   openAccount,
+  SEEDED_COURSE_TITLES,
   SEEDED_TEACHER_EMAILS,
 } from '../support/accounts';
 import {
@@ -19,13 +20,13 @@ import {
   defineScreenshots,
   failRequests,
   stallRequests,
+  type Scene,
 } from '../support/screenshots';
 import type { Schemas } from '../../src/services/api/types';
 
-const SEEDED_COURSE_TITLES = { uz: 'Algebra, 9-A', ru: 'Физика, 10-Б' };
 const LONG_NAME = 'Shahzodaxon Abdurahmonova-Mirzaahmedova Baxtiyorjon qizi';
 
-defineScreenshots('students', async ({ page, locale, t, capture }) => {
+async function openSeededStudents({ page, locale, t }: Scene): Promise<void> {
   await launchApp(
     page,
     await openAccount('teacher', SEEDED_TEACHER_EMAILS[locale]),
@@ -35,6 +36,11 @@ defineScreenshots('students', async ({ page, locale, t, capture }) => {
     SEEDED_COURSE_TITLES[locale],
     t('common.tabs.Students'),
   );
+}
+
+defineScreenshots('students', async scene => {
+  const { page, t, capture } = scene;
+  await openSeededStudents(scene);
   const menuButton = page
     .getByRole('button', { name: t('students.actionsFor', { name: '' }) })
     .first();
@@ -86,16 +92,9 @@ defineScreenshots('students states', async ({ page, locale, t, capture }) => {
   await capture('students-long-name');
 });
 
-defineScreenshots('invite', async ({ page, locale, t, capture }) => {
-  await launchApp(
-    page,
-    await openAccount('teacher', SEEDED_TEACHER_EMAILS[locale]),
-  );
-  await openCourse(
-    page,
-    SEEDED_COURSE_TITLES[locale],
-    t('common.tabs.Students'),
-  );
+defineScreenshots('invite', async scene => {
+  const { page, t, capture } = scene;
+  await openSeededStudents(scene);
   await pressButton(page, t('students.invite'));
   await expect(page.getByRole('radio')).toHaveCount(4);
   await capture('invite');

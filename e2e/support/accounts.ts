@@ -7,6 +7,7 @@ export const SEEDED_TEACHER_EMAILS = {
   uz: 'dilnoza@example.com',
   ru: 'timur@example.com',
 };
+export const SEEDED_COURSE_TITLES = { uz: 'Algebra, 9-A', ru: 'Физика, 10-Б' };
 
 export interface Account {
   id: string;
