@@ -36,9 +36,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,
-        task_acks_late=True,
         worker_hijack_root_logger=False,
-        worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
     )
 

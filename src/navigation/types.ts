@@ -32,7 +32,11 @@ export type TabName = keyof MainTabRoutes | CourseTabName;
 
 export type RootRoutes = {
   Welcome: undefined;
-  CodeEntry: { contact: SignInContact; waitSec: number; isLocked: boolean };
+  CodeEntry: {
+    contact: SignInContact;
+    waitSec: number;
+    status: 'sent' | 'delayed' | 'locked';
+  };
   Main: NavigatorScreenParams<MainTabRoutes> | undefined;
   CourseDetail: { courseId: string; tab?: CourseTabName };
 } & CallRoutes &

@@ -33,7 +33,11 @@ def request_code(body: ContactRequest) -> CodeResponse:
     """Send a sign-in code. The response is the same whether or not the account exists."""
     with (
         limiter.limit(ADDRESS_CODE_LIMIT),
-        limiter.limit(CONTACT_CODE_LIMIT, key_func=lambda: body.contact),
+        limiter.limit(
+            CONTACT_CODE_LIMIT,
+            key_func=lambda: body.contact,
+            deduct_when=lambda response: response.status_code == 200,
+        ),
     ):
         return service.request_code(body)
 

@@ -42,7 +42,10 @@ class SignInMethodsResponse(ResponseSchema):
 
 
 class CodeResponse(ResponseSchema):
+    """`isDelayed` means that the mail server or SMS gateway has not accepted the code yet."""
+
     resend_after_sec: int
+    is_delayed: bool
 
 
 class VerifyResponse(ResponseSchema):

@@ -58,14 +58,16 @@ def lock_challenge(body: ContactRequest) -> SignInChallenge:
     return db.session.scalars(statement).one()
 
 
-def wait_for_delivery(challenge_id: UUID, requested_at: datetime) -> None:
-    """Wait up to `DELIVERY_WAIT_SEC` for the worker, so that the response can report a failure."""
+def wait_for_delivery(challenge_id: UUID, requested_at: datetime) -> bool:
+    """Return whether the worker's attempt ended within `DELIVERY_WAIT_SEC`."""
     key = build_delivery_key(challenge_id, requested_at)
     deadline = time.monotonic() + DELIVERY_WAIT_SEC
     with contextlib.suppress(RedisError):
         # Each blocking call must end before the client's socket timeout.
-        while time.monotonic() < deadline and not get_redis().blpop([key], timeout=0.2):
-            pass
+        while time.monotonic() < deadline:
+            if get_redis().blpop([key], timeout=0.2):
+                return True
+    return False
 
 
 def request_code(body: ContactRequest) -> CodeResponse:
@@ -83,14 +85,15 @@ def request_code(body: ContactRequest) -> CodeResponse:
     challenge.delivery_failed = False
     db.session.commit()
 
-    if enqueue_task(deliver_code, str(challenge.id), requested_at.isoformat(), body.locale):
-        wait_for_delivery(challenge.id, requested_at)
-        db.session.refresh(challenge)
-    else:
+    if not enqueue_task(deliver_code, str(challenge.id), requested_at.isoformat(), body.locale):
         challenge.delivery_failed = True
         db.session.commit()
-    reject_if_undelivered(challenge)
-    return CodeResponse(resend_after_sec=RESEND_INTERVAL.seconds)
+        reject_if_undelivered(challenge)
+    is_delayed = not wait_for_delivery(challenge.id, requested_at)
+    # A sign-in with the delivered code may already have deleted the row.
+    if current_challenge := db.session.get(SignInChallenge, challenge.id, populate_existing=True):
+        reject_if_undelivered(current_challenge)
+    return CodeResponse(resend_after_sec=RESEND_INTERVAL.seconds, is_delayed=is_delayed)
 
 
 def record_wrong_code(challenge: SignInChallenge) -> None:

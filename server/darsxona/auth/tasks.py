@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, func, update
+from sqlalchemy.exc import OperationalError
 
 from darsxona.auth.code_email import build_code_email
 from darsxona.auth.code_sender import get_code_sender
@@ -35,7 +36,7 @@ def send_code(challenge: SignInChallenge, code: str, locale: Locale) -> None:
         raise OSError("The worker has no SMS_GATEWAY_URL.")
 
 
-@celery.task
+@celery.task(autoretry_for=(OperationalError,), retry_backoff=True, max_retries=5)
 def deliver_code(challenge_id: str, requested_at: str, locale: str) -> None:
     """Generate and send a code. It is generated here so that it never passes through Redis."""
     request_time = datetime.fromisoformat(requested_at)

@@ -27,7 +27,7 @@ def remove_connections(socket_ids: Sequence[str]) -> None:
 def disconnect_sockets(condition: ColumnElement[bool]) -> Sequence[str]:
     socket_ids = db.session.scalars(select(SocketConnection.socket_id).where(condition)).all()
     for socket_id in socket_ids:
-        socketio.server.disconnect(socket_id)
+        socketio.server.disconnect(socket_id)  # type: ignore[attr-defined]
     return socket_ids
 
 

@@ -15,7 +15,7 @@ RESUBSCRIBE_DELAY_SEC = 1
 IDLE_PING_SEC = 10
 
 
-class RedisFanOut(PubSubManager):
+class RedisFanOut(PubSubManager):  # type: ignore[misc]
     """Unlike `socketio.RedisManager`, it publishes with a timeout and makes clients catch up.
 
     `redis` has a short socket timeout, so an outage never stalls a request.
@@ -37,7 +37,7 @@ class RedisFanOut(PubSubManager):
         has_missed_events = False
         while True:
             try:
-                with self.redis.pubsub() as subscription:  # type: ignore[no-untyped-call]
+                with self.redis.pubsub() as subscription:
                     subscription.subscribe(self.channel)
                     if has_missed_events:
                         self.close_local_sockets()

@@ -148,6 +148,14 @@ def test_contact_is_limited_to_ten_codes_an_hour(request_code, advance_time):
     assert request_code().json["code"] == "rate_limited"
 
 
+def test_refused_requests_do_not_count_towards_contact_limit(request_code, code, advance_time):
+    for _ in range(10):
+        request_code()
+    advance_time(seconds=60)
+
+    assert request_code().status_code == 200
+
+
 def test_phone_sign_in_is_disabled_without_code_sender(app, anonymous_client, request_code):
     app.extensions["code_sender"] = None
 

@@ -53,11 +53,12 @@ export function ContactForm({
 
   async function requestCode(contact: SignInContact): Promise<void> {
     try {
-      const { resendAfterSec } = await codeRequest.mutateAsync(contact);
+      const { resendAfterSec, isDelayed } =
+        await codeRequest.mutateAsync(contact);
       navigation.navigate('CodeEntry', {
         contact,
         waitSec: resendAfterSec,
-        isLocked: false,
+        status: isDelayed ? 'delayed' : 'sent',
       });
     } catch (error) {
       // The next screen accepts a code that was already sent, and counts down a lock.
@@ -70,7 +71,7 @@ export function ContactForm({
       navigation.navigate('CodeEntry', {
         contact,
         waitSec: error.retryAfterSec ?? 0,
-        isLocked: error.code === 'sign_in_locked',
+        status: error.code === 'sign_in_locked' ? 'locked' : 'sent',
       });
     }
   }

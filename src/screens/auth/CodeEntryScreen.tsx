@@ -25,7 +25,8 @@ import { formatPhone } from '../../utils/phone';
 export function CodeEntryScreen({
   route,
 }: RootScreenProps<'CodeEntry'>): ReactElement {
-  const { contact, waitSec, isLocked } = route.params;
+  const { contact, waitSec, status } = route.params;
+  const isLocked = status === 'locked';
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -35,6 +36,7 @@ export function CodeEntryScreen({
   const [resendSec, restartResend] = useCountdown(isLocked ? 0 : waitSec);
   const [lockSec, restartLock] = useCountdown(isLocked ? waitSec : 0);
   const [error, setError] = useState<Error | null>(null);
+  const isDelayed = codeRequest.data?.isDelayed ?? status === 'delayed';
 
   function handleError(failure: Error): void {
     input.current?.clear();
@@ -70,7 +72,7 @@ export function CodeEntryScreen({
           </AppText>
           {lockSec === 0 && (
             <AppText color="textSecondary" align="center">
-              {t('auth.code.sentTo')}
+              {isDelayed ? t('auth.code.delayed') : t('auth.code.sentTo')}
             </AppText>
           )}
         </View>
