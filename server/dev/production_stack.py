@@ -144,8 +144,9 @@ class ProductionStack:
 
     def is_healthy(self) -> bool:
         try:
+            socket.create_connection(("127.0.0.1", int(self.environment["MAIL_PORT"]))).close()
             return all(httpx.get(f"{self.url}/health").json().values())
-        except httpx.TransportError:
+        except (OSError, httpx.TransportError):
             return False
 
 
