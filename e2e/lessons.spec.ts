@@ -86,6 +86,21 @@ test('a tap on the drag handle offers Move down', async ({ page }) => {
   await expectOrder(page, ['Parabola', 'Funksiya', 'Tengsizlik']);
 });
 
+test('a long press on a row starts its drag', async ({ page }) => {
+  await openPlan(page);
+  const row = findPlanRows(page, 'Funksiya');
+  const box = (await row.boundingBox())!;
+
+  await startDrag(page, row, 0);
+  await expect.poll(() => row.boundingBox()).not.toEqual(box);
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height + 45, {
+    steps: 25,
+  });
+  await page.mouse.up();
+
+  await expectOrder(page, ['Parabola', 'Funksiya', 'Tengsizlik']);
+});
+
 test('a row released in place does not react to the next touch', async ({
   page,
 }) => {

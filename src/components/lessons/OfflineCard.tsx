@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOfflineLesson } from '../../hooks/lessons/useOfflineLesson';
+import { translateErrorCode } from '../../i18n/errors';
 import { spacing } from '../../theme';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
@@ -16,7 +17,8 @@ export interface OfflineCardProps {
 /** The "Save offline" switch of the lesson view. */
 export function OfflineCard({ lessonId }: OfflineCardProps): ReactElement {
   const { t } = useTranslation();
-  const { status, fraction, retry, toggle } = useOfflineLesson(lessonId);
+  const { status, fraction, errorCode, retry, toggle } =
+    useOfflineLesson(lessonId);
   const statusText = t(`lessons.offline.status.${status}`, {
     percent: Math.floor(fraction * 100),
   });
@@ -35,7 +37,7 @@ export function OfflineCard({ lessonId }: OfflineCardProps): ReactElement {
         <Banner
           icon={CircleAlert}
           tone="error"
-          text={statusText}
+          text={`${statusText}. ${translateErrorCode(errorCode ?? 'unknown')}`}
           action={{ label: t('common.actions.retry'), onPress: retry }}
         />
       )}

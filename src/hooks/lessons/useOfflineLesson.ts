@@ -16,6 +16,8 @@ export interface OfflineLesson {
   /** `failed` means that the text is saved and a file is not. */
   status: 'none' | 'downloading' | 'failed' | 'saved';
   fraction: number;
+  /** Why a download failed. */
+  errorCode?: string | null;
   retry(): void;
   toggle(): void;
 }
@@ -63,5 +65,5 @@ export function useOfflineLesson(lessonId: string): OfflineLesson {
     return { status: 'downloading', fraction: 0, retry, toggle: remove };
   }
   const status = files.status === 'none' ? 'saved' : files.status;
-  return { status, fraction: files.fraction, retry, toggle: remove };
+  return { ...files, status, retry, toggle: remove };
 }

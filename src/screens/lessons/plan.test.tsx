@@ -16,6 +16,18 @@ async function openPlan(titles = ['Lesson A', 'Lesson B', 'Lesson C']) {
   return { ...app, courseId, lessonIds };
 }
 
+let releaseOrderResponse = () => {};
+
+function holdOrderResponse() {
+  const response = new Promise<void>(resolve => {
+    releaseOrderResponse = resolve;
+  });
+  apiServer.handle('put', ORDER_ROUTE, () => response);
+}
+
+// An unanswered request would time out during a later test, and put the app offline.
+afterEach(() => releaseOrderResponse());
+
 function getOrder() {
   return screen
     .getAllByText(TITLE_PATTERN)
@@ -33,7 +45,7 @@ function moveUp(title: string) {
 
 it('shows a move before the server answers', async () => {
   await openPlan();
-  apiServer.hang('put', ORDER_ROUTE);
+  holdOrderResponse();
 
   await moveUp('Lesson C');
 
@@ -67,7 +79,7 @@ it('bases a second move on the order of the first', async () => {
 
 it('does not store an order that the server has not confirmed', async () => {
   const { device, courseId } = await openPlan();
-  apiServer.hang('put', ORDER_ROUTE);
+  holdOrderResponse();
   await moveUp('Lesson C');
   apiServer.disconnect();
 
