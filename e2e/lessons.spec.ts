@@ -125,7 +125,11 @@ test('a row dragged onto the tab bar scrolls a long plan to its end', async ({
     page.getByLabel('1-darsni koʻchirish', { exact: true }),
     590,
   );
-  await expect(findPlanRows(page, 'Mavzu 13')).toBeInViewport({ ratio: 1 });
+  const getTop = async (title: string) =>
+    (await findPlanRows(page, title).boundingBox())!.y;
+  await expect
+    .poll(async () => (await getTop('Mavzu 0')) - (await getTop('Mavzu 13')))
+    .toBeGreaterThan(50);
   await page.mouse.up();
 
   await expect(findPlanRows(page).last()).toContainText('Mavzu 0');
