@@ -24,7 +24,7 @@ export function getSentSignals(type: string) {
     .map(signal => JSON.parse(signal.data));
 }
 
-export async function createCallClient() {
+async function createCallClient() {
   const media = createFakeCallMedia();
   const client = new CallClient({
     accountId: TEACHER_ID,
@@ -70,4 +70,18 @@ export async function createCallClient() {
       closeSocket();
     },
   };
+}
+
+/** Returns an object that holds a new client in each test of the file. */
+export function setUpCallClient() {
+  const fixture = {} as Awaited<ReturnType<typeof createCallClient>>;
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    Object.assign(fixture, await createCallClient());
+  });
+  afterEach(() => {
+    fixture.dispose();
+    jest.useRealTimers();
+  });
+  return fixture;
 }

@@ -5,23 +5,13 @@ import {
 } from '../../../test/api/handlers/calls';
 import {
   advanceSeconds,
-  createCallClient,
+  setUpCallClient,
   getSentSignals,
 } from '../../../test/callClient';
 import { createFakeStream } from '../../../test/device/callMedia';
 import { socketServer } from '../../../test/socketServer';
 
-let calls: Awaited<ReturnType<typeof createCallClient>>;
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  calls = await createCallClient();
-});
-
-afterEach(() => {
-  calls.dispose();
-  jest.useRealTimers();
-});
+const calls = setUpCallClient();
 
 const getEndRequests = () => socketServer.getReceivedPayloads('call:end');
 

@@ -1,23 +1,13 @@
 import { publishSignal } from '../../../test/api/handlers/calls';
 import {
   advanceSeconds,
-  createCallClient,
+  setUpCallClient,
   getSentSignals,
 } from '../../../test/callClient';
 import { buildStatistics } from '../../../test/device/callMedia';
 import { socketServer } from '../../../test/socketServer';
 
-let calls: Awaited<ReturnType<typeof createCallClient>>;
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  calls = await createCallClient();
-});
-
-afterEach(() => {
-  calls.dispose();
-  jest.useRealTimers();
-});
+const calls = setUpCallClient();
 
 const PEER_MEDIA = {
   isMicrophoneOn: true,
