@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, delete, func, select
 
 from darsxona.api.idempotency import insert_if_absent
 from darsxona.api.pagination import PageQuery, fetch_page
@@ -15,7 +15,7 @@ from darsxona.courses.schemas import (
     CourseRequest,
     CourseResponse,
 )
-from darsxona.enrollments.models import Enrollment, EnrollmentState
+from darsxona.enrollments.models import Enrollment, EnrollmentState, InvitedContact
 from darsxona.errors import ConflictError, NotFoundError
 from darsxona.extensions import db
 from darsxona.lessons.models import Lesson
@@ -88,4 +88,6 @@ def update_course(teacher_id: UUID, course_id: UUID, body: CourseRequest) -> Cou
 
 def archive_course(teacher_id: UUID, course_id: UUID) -> None:
     get_teacher_course(teacher_id, course_id, lock=True).status = CourseStatus.ARCHIVED
+    # The contacts can no longer join, and the teacher can no longer cancel their invitations.
+    db.session.execute(delete(InvitedContact).filter_by(course_id=course_id))
     db.session.commit()

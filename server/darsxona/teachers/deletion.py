@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from darsxona.auth.models import AuthSession, Role, SignInChallenge
+from darsxona.chat.models import Conversation, Message
 from darsxona.extensions import db
 from darsxona.media.deletion import delete_account_media, delete_media
 from darsxona.realtime.connections import disconnect_account_sockets
@@ -19,6 +20,12 @@ def delete_account(teacher_id: UUID) -> None:
     document_id = db.session.scalar(
         select(IdentityDocument.media_id).filter_by(teacher_id=teacher_id)
     )
+    received_media_ids = db.session.scalars(
+        select(Message.media_id)
+        .join(Conversation)
+        .where(Conversation.teacher_id == teacher_id, Message.sender_id != teacher_id)
+        .distinct()
+    ).all()
     db.session.execute(
         delete(SignInChallenge).where(
             SignInChallenge.role == Role.TEACHER,
@@ -29,5 +36,5 @@ def delete_account(teacher_id: UUID) -> None:
     db.session.execute(delete(Teacher).filter_by(id=teacher_id))
     db.session.commit()
     disconnect_account_sockets(teacher_id)
-    delete_media(document_id)
+    delete_media(document_id, *received_media_ids)
     delete_account_media(teacher_id)

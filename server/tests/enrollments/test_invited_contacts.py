@@ -1,3 +1,7 @@
+from sqlalchemy import select
+
+from darsxona.enrollments.models import InvitedContact
+from darsxona.extensions import db
 from tests.clients import create_client
 from tests.factories import create_course, create_student, create_teacher
 
@@ -15,6 +19,14 @@ def list_contacts(client, course):
 
 def list_phones(client, course):
     return [contact["phone"] for contact in list_contacts(client, course)]
+
+
+def test_deleting_the_course_erases_its_contacts(teacher_client, course):
+    invite_phones(teacher_client, course, PHONE)
+
+    teacher_client.delete(f"/courses/{course.id}")
+
+    assert db.session.scalars(select(InvitedContact)).all() == []
 
 
 def test_formats_of_one_number_make_one_contact(teacher_client, course):

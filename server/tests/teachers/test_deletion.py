@@ -28,8 +28,8 @@ def account_data(teacher, teacher_client, course, student, student_socket, conve
     message = {
         "id": str(uuid4()),
         "conversationId": str(conversation.id),
-        "kind": "text",
-        "text": "Salom",
+        "kind": "file",
+        "mediaId": str(store_file(student.id, "homework.jpg", build_photo()).id),
     }
     assert "data" in emit_event(student_socket, "message:send", message)
 
