@@ -3,15 +3,25 @@
 from typing import Any
 
 from flask import Response
+from flask.json.provider import DefaultJSONProvider
 from flask_openapi import OpenAPI
 from pydantic import BaseModel
+from pydantic_core import from_json
 
 from darsxona.auth.models import Role
 from darsxona.errors import ErrorResponse, build_error_response, convert_validation_error
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        """Unlike `json.loads`, report excessive nesting as `ValueError`, not `RecursionError`."""
+        return from_json(s)
+
+
 class ApiApplication(OpenAPI):
     """Lets a view return a pydantic model, `(model, status)`, or `None` for status 204."""
+
+    json_provider_class = JsonProvider
 
     def __init__(self) -> None:
         bearer_scheme = {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}

@@ -2,6 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
+from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -9,14 +10,14 @@ from pydantic_core import from_json, to_json
 from sqlalchemy import ColumnElement, Row, Select, tuple_
 from sqlalchemy.orm import QueryableAttribute
 
-from darsxona.api.schemas import QuerySchema, ResponseSchema, Text
+from darsxona.api.schemas import NonNegativeInt32, QuerySchema, ResponseSchema, Text, Timestamp
 from darsxona.errors import InvalidInputError
 from darsxona.extensions import db
 
 ItemType = TypeVar("ItemType")
 SortColumn = QueryableAttribute[Any] | ColumnElement[Any]
 
-CURSOR_VALUE_TYPES: dict[type, Any] = {str: Text, int: Annotated[int, Field(ge=0, lt=2**31)]}
+CURSOR_VALUE_TYPES: dict[type, Any] = {str: Text, int: NonNegativeInt32, datetime: Timestamp}
 
 
 class PageQuery(QuerySchema):

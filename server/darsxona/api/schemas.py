@@ -18,6 +18,18 @@ from pydantic import (
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticKnownError
+
+MAX_POINTS = 9_999_999
+MAX_DECIMAL_LENGTH = 40
+
+# OpenAPI schemas of the files that flask-openapi does not parse or serialise.
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+MULTIPART_CONTENT = {
+    "multipart/form-data": {
+        "schema": {"type": "object", "properties": {"file": BINARY_SCHEMA}, "required": ["file"]}
+    }
+}
 
 
 class RequestSchema(BaseModel):
@@ -46,12 +58,19 @@ class IdPath(BaseModel):
     id: UUID
 
 
-def replace_decimal_comma(value: object) -> object:
-    return value.strip().replace(",", ".") if isinstance(value, str) else value
+def normalize_decimal_text(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    if len(value) > MAX_DECIMAL_LENGTH:
+        raise PydanticKnownError("string_too_long", {"max_length": MAX_DECIMAL_LENGTH})
+    return value.strip().replace(",", ".")
 
 
 # PostgreSQL cannot store NUL. The constraint also makes pydantic reject lone surrogates.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+
+# The non-negative range of PostgreSQL's `integer`.
+NonNegativeInt32 = Annotated[int, Field(ge=0, lt=2**31)]
 
 # A client-generated ID makes the retry of a create request idempotent.
 ClientId = Annotated[UUID, Field(default_factory=uuid4)]
@@ -68,7 +87,16 @@ Points = Annotated[Decimal, PlainSerializer(float, return_type=float, when_used=
 # An exact decimal in a request: a number, or a string with a decimal point or comma.
 PointsInput = Annotated[
     Decimal,
-    Field(ge=0, le=9_999_999, decimal_places=2),
-    BeforeValidator(replace_decimal_comma),
-    WithJsonSchema({"anyOf": [{"type": "number", "minimum": 0}, {"type": "string"}]}),
+    Field(ge=0, le=MAX_POINTS, decimal_places=2),
+    # A zero such as 0e-20000 passes the checks above, but PostgreSQL rejects its exponent.
+    AfterValidator(lambda value: round(value, 2)),
+    BeforeValidator(normalize_decimal_text),
+    WithJsonSchema(
+        {
+            "anyOf": [
+                {"type": "number", "minimum": 0, "maximum": MAX_POINTS},
+                {"type": "string", "maxLength": MAX_DECIMAL_LENGTH},
+            ]
+        }
+    ),
 ]

@@ -34,7 +34,9 @@ def remove_whitespace(value: object) -> object:
 class VerifyRequest(ContactRequest):
     """`locale` becomes the language of a new account."""
 
-    code: Annotated[str, Field(pattern=r"^[0-9]{6}$"), BeforeValidator(remove_whitespace)]
+    code: Annotated[
+        str, Field(max_length=6, pattern=r"^[0-9]{6}$"), BeforeValidator(remove_whitespace)
+    ]
 
 
 class SignInMethodsResponse(ResponseSchema):

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import cast
 from uuid import UUID, uuid4
 
@@ -19,9 +19,9 @@ from darsxona.extensions import db
 
 SESSION_LIFETIME = timedelta(days=90)
 
-SESSION_LOOKUP = select(
-    AuthSession.account_id, AuthSession.role, AuthSession.id, AuthSession.expires_at
-).where(AuthSession.id == bindparam("session_id"))
+SESSION_LOOKUP = select(AuthSession.account_id, AuthSession.role, AuthSession.id).where(
+    AuthSession.id == bindparam("session_id")
+)
 
 
 @dataclass(frozen=True)
@@ -31,7 +31,6 @@ class Account:
     id: UUID
     role: Role
     session_id: UUID
-    session_expires_at: datetime
 
 
 def create_session(role: Role, account_id: UUID) -> str:

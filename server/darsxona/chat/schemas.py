@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from darsxona.api.pagination import Page, PageQuery
-from darsxona.api.schemas import RequestSchema, ResponseSchema, Text
+from darsxona.api.schemas import NonNegativeInt32, RequestSchema, ResponseSchema, Text
 from darsxona.chat.models import CallOutcome, MessageKind
 from darsxona.media.schemas import MediaResponse
 from darsxona.media.urls import MediaUrl
@@ -13,7 +13,6 @@ from darsxona.media.urls import MediaUrl
 MAX_TEXT_LENGTH = 4000
 MAX_VOICE_DURATION_SEC = 300
 
-SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 Waveform = Annotated[list[Annotated[int, Field(ge=0, le=100)]], Field(max_length=100)]
 
 
@@ -59,8 +58,8 @@ class MessageResponse(ResponseSchema):
 
 class MessageQuery(PageQuery):
     limit: Annotated[int, Field(ge=1, le=500)] = 50
-    before_sequence: SequenceNumber | None = None
-    after_sequence: SequenceNumber | None = None
+    before_sequence: NonNegativeInt32 | None = None
+    after_sequence: NonNegativeInt32 | None = None
 
 
 class MessagePage(Page[MessageResponse]):
@@ -111,7 +110,7 @@ class ConversationPage(Page[ConversationResponse]):
 
 class ConversationReadRequest(RequestSchema):
     conversation_id: UUID
-    sequence: SequenceNumber
+    sequence: NonNegativeInt32
 
 
 class ConversationReadState(ResponseSchema):

@@ -34,6 +34,11 @@ MAX_QUESTION_LENGTH = 4000
 MAX_OPTION_LENGTH = 1000
 MAX_QUESTION_POINTS = 1000
 
+# The range is checked against each question's options, with the error code `unknown_option`.
+OptionIndex = Annotated[
+    StrictInt, Field(json_schema_extra={"minimum": 0, "maximum": MAX_OPTION_COUNT - 1})
+]
+OptionIndexes = Annotated[list[OptionIndex], Field(max_length=MAX_OPTION_COUNT)]
 Title = Annotated[Text, Field(min_length=1, max_length=200)]
 
 
@@ -48,7 +53,7 @@ class QuestionRequest(RequestSchema):
         list[Annotated[Text, Field(max_length=MAX_OPTION_LENGTH)]],
         Field(min_length=MIN_OPTION_COUNT, max_length=MAX_OPTION_COUNT),
     ]
-    correct: Annotated[list[StrictInt], Field(max_length=MAX_OPTION_COUNT)] = Field([])
+    correct: OptionIndexes = Field([])
     multi: bool = False
     points: PointsInput = Decimal(1)
 
@@ -64,7 +69,11 @@ class QuestionRequest(RequestSchema):
     @classmethod
     def check_points(cls, points: Decimal) -> Decimal:
         if not 0 < points <= MAX_QUESTION_POINTS:
-            raise PydanticCustomError("out_of_range", "Expected more than 0 and at most 1000")
+            raise PydanticCustomError(
+                "out_of_range",
+                "Expected more than 0 and at most {limit}",
+                {"limit": MAX_QUESTION_POINTS},
+            )
         return points
 
     @model_validator(mode="after")

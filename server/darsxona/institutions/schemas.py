@@ -27,4 +27,4 @@ class InstitutionQuery(PageQuery):
 
 
 class LogoPath(BaseModel):
-    logo_hash: Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+    logo_hash: Annotated[str, Field(max_length=32, pattern=r"^[0-9a-f]{32}$")]

@@ -42,7 +42,7 @@ class InviteTemplatePage(Page[InviteTemplateResponse]):
 
 
 class JoinPagePath(BaseModel):
-    code: str
+    code: Annotated[str, Field(max_length=2000)]
 
 
 class JoinPageQuery(QuerySchema):

@@ -6,7 +6,14 @@ from pydantic import Field, field_validator
 from pydantic_core import PydanticCustomError
 
 from darsxona.api.pagination import Page
-from darsxona.api.schemas import ClientId, RequestSchema, ResponseSchema, Text, Timestamp
+from darsxona.api.schemas import (
+    ClientId,
+    NonNegativeInt32,
+    RequestSchema,
+    ResponseSchema,
+    Text,
+    Timestamp,
+)
 from darsxona.materials.schemas import MaterialResponse
 
 MAX_LESSON_COUNT = 1000
@@ -39,7 +46,7 @@ class LessonCreateRequest(LessonContent):
 class LessonUpdateRequest(LessonContent):
     """`version` is the version that the edit started from. An omitted field keeps its value."""
 
-    version: int
+    version: NonNegativeInt32
 
 
 class LessonOrderRequest(RequestSchema):

@@ -10,11 +10,11 @@ from werkzeug.formparser import FormDataParser
 from darsxona.errors import InvalidInputError
 from darsxona.extensions import db
 from darsxona.media import service, storage
-from darsxona.media.formats import BINARY_TYPE, HEADER_BYTES, SIZE_LIMITS, check_size
+from darsxona.media.formats import BINARY_TYPE, HEADER_BYTES, MAX_FILE_BYTES, check_size
 from darsxona.media.models import Media, MediaKind
 
 MAX_ENVELOPE_BYTES = 64 * 1024
-MAX_REQUEST_BYTES = max(SIZE_LIMITS.values()) + MAX_ENVELOPE_BYTES
+MAX_REQUEST_BYTES = MAX_FILE_BYTES + MAX_ENVELOPE_BYTES
 MAX_FIELD_BYTES = 512 * 1024
 MAX_PART_COUNT = 10
 

@@ -1,13 +1,13 @@
 from flask import Response, request
 
 from darsxona.api.blueprints import create_blueprint
-from darsxona.api.schemas import IdPath
+from darsxona.api.schemas import BINARY_SCHEMA, MULTIPART_CONTENT, IdPath
 from darsxona.auth.models import Role
 from darsxona.auth.sessions import get_account
 from darsxona.media import resumable, service
 from darsxona.media.access import get_readable_media
 from darsxona.media.content import send_content
-from darsxona.media.formats import BINARY_TYPE, SIZE_LIMITS
+from darsxona.media.formats import BINARY_TYPE, MAX_FILE_BYTES
 from darsxona.media.multipart import receive_multipart
 from darsxona.media.schemas import (
     MediaContentQuery,
@@ -18,9 +18,7 @@ from darsxona.media.schemas import (
 )
 
 # These bodies are streamed, so they are documented here instead of parsed by flask-openapi.
-BINARY_SCHEMA = {"type": "string", "format": "binary"}
-MULTIPART_SCHEMA = {"type": "object", "properties": {"file": BINARY_SCHEMA}, "required": ["file"]}
-MULTIPART_BODY = {"content": {"multipart/form-data": {"schema": MULTIPART_SCHEMA}}}
+MULTIPART_BODY = {"content": MULTIPART_CONTENT}
 CHUNK_BODY = {"content": {BINARY_TYPE: {"schema": BINARY_SCHEMA}}}
 FILE_CONTENT = {"*/*": {"schema": BINARY_SCHEMA}}
 
@@ -49,7 +47,7 @@ def start_upload(body: UploadRequest) -> UploadResponse:
 @blueprint.put("/uploads/<uuid:id>", request_body=CHUNK_BODY, responses={200: UploadResponse})
 def upload_chunk(path: IdPath, query: UploadChunkQuery) -> UploadResponse:
     """Store the body at `offset`, which must not exceed `receivedBytes`."""
-    request.max_content_length = max(SIZE_LIMITS.values())
+    request.max_content_length = MAX_FILE_BYTES
     return resumable.receive_chunk(get_account().id, path.id, query.offset, request.stream)
 
 

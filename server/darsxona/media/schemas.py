@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from darsxona.api.schemas import ClientId, QuerySchema, RequestSchema, ResponseSchema, Text
-from darsxona.media.formats import BINARY_TYPE
+from darsxona.media.formats import BINARY_TYPE, MAX_FILE_BYTES
 from darsxona.media.models import MediaKind, MediaState
 from darsxona.media.urls import MediaUrl
 
@@ -27,7 +27,8 @@ class UploadRequest(RequestSchema):
     id: ClientId
     file_name: Annotated[Text, Field(max_length=1000)]
     content_type: Annotated[Text, Field(max_length=255)] = BINARY_TYPE
-    size_bytes: Annotated[int, Field(ge=0)]
+    # A larger size is refused with status 413 and the limit of its kind.
+    size_bytes: Annotated[int, Field(ge=0, json_schema_extra={"maximum": MAX_FILE_BYTES})]
 
 
 class UploadResponse(ResponseSchema):
@@ -39,9 +40,9 @@ class UploadResponse(ResponseSchema):
 
 
 class UploadChunkQuery(QuerySchema):
-    offset: Annotated[int, Field(ge=0)]
+    offset: Annotated[int, Field(ge=0, le=MAX_FILE_BYTES)]
 
 
 class MediaContentQuery(QuerySchema):
-    expires: int
-    signature: Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+    expires: Annotated[int, Field(ge=0, lt=2**40)]
+    signature: Annotated[str, Field(max_length=32, pattern=r"^[0-9a-f]{32}$")]

@@ -2,6 +2,7 @@ from flask import request
 from pydantic import ValidationError
 
 from darsxona.api.blueprints import create_blueprint
+from darsxona.api.schemas import MULTIPART_CONTENT
 from darsxona.auth.models import Role
 from darsxona.auth.sessions import get_account
 from darsxona.errors import convert_validation_error
@@ -13,16 +14,11 @@ from darsxona.question_imports.schemas import QuestionImportRequest, QuestionImp
 IMPORT_RATE_LIMIT = "120 per minute"
 # JSON escapes a Cyrillic letter of two bytes as six.
 MAX_REQUEST_BYTES = 3 * MAX_SOURCE_BYTES
-FILE_SCHEMA = {
-    "type": "object",
-    "properties": {"file": {"type": "string", "format": "binary"}},
-    "required": ["file"],
-}
 REQUEST_BODY = {
     "required": True,
     "content": {
         "application/json": {"schema": QuestionImportRequest.model_json_schema()},
-        "multipart/form-data": {"schema": FILE_SCHEMA},
+        **MULTIPART_CONTENT,
     },
 }
 

@@ -1,9 +1,15 @@
+from typing import Annotated
+
+from pydantic import Field
+
 from darsxona.api.schemas import RequestSchema, ResponseSchema
+from darsxona.question_imports.limits import MAX_SOURCE_BYTES
 from darsxona.question_imports.parsed import ImportProblemCode
 
 
 class QuestionImportRequest(RequestSchema):
-    text: str
+    # A text of more bytes is refused with status 413.
+    text: Annotated[str, Field(json_schema_extra={"maxLength": MAX_SOURCE_BYTES})]
 
 
 class ImportedQuestion(ResponseSchema):

@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from pydantic import BaseModel
-
 from darsxona.api.schemas import Points, ResponseSchema
 from darsxona.students.schemas import StudentSummary
 from darsxona.submissions.schemas import SubmissionScore
@@ -29,11 +27,6 @@ class RatingResponse(ResponseSchema):
 
     items: list[RatingRow]
     distribution: list[DistributionBucket]
-
-
-class StudentResultsPath(BaseModel):
-    id: UUID
-    studentId: UUID  # noqa: N815
 
 
 class StudentTestResult(ResponseSchema):

@@ -4,19 +4,16 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StrictInt, computed_field
+from pydantic import Field, computed_field
 
 from darsxona.api.pagination import Page
 from darsxona.api.schemas import Points, RequestSchema, ResponseSchema
 from darsxona.course_tests.models import CourseTestStatus
 from darsxona.course_tests.phases import CourseTestPhase, get_phase
-from darsxona.course_tests.schemas import MAX_OPTION_COUNT, MAX_QUESTION_COUNT
+from darsxona.course_tests.schemas import MAX_QUESTION_COUNT, OptionIndexes
 from darsxona.submissions.schemas import AnsweredQuestion, SubmissionScore
 
-AnswersInput = Annotated[
-    dict[UUID, Annotated[list[StrictInt], Field(max_length=MAX_OPTION_COUNT)]],
-    Field(max_length=MAX_QUESTION_COUNT),
-]
+AnswersInput = Annotated[dict[UUID, OptionIndexes], Field(max_length=MAX_QUESTION_COUNT)]
 
 
 class AttemptRequest(RequestSchema):
