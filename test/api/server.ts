@@ -21,6 +21,7 @@ interface ApiRequest<Body> {
 }
 
 const server = setupServer();
+const pendingResponses: ((response: Response) => void)[] = [];
 const requests: { method: string; route: string; body: unknown }[] = [];
 
 function intercept(
@@ -56,6 +57,9 @@ export const apiServer = {
   reset() {
     server.resetHandlers();
     requests.length = 0;
+    pendingResponses
+      .splice(0)
+      .forEach(respond => respond(new HttpResponse(null, { status: 503 })));
     for (const fileName of readdirSync(HANDLER_DIRECTORY)) {
       require(path.join(HANDLER_DIRECTORY, fileName)).registerHandlers();
     }
@@ -99,9 +103,13 @@ export const apiServer = {
     );
   },
 
-  /** Never answers a route. */
+  /** Leaves a route unanswered until the next test, so that its timeout cannot reach that test. */
   hang<Method extends HttpMethod>(method: Method, route: Route<Method>) {
-    intercept(method, route, () => new Promise(() => {}));
+    intercept(
+      method,
+      route,
+      () => new Promise(resolve => pendingResponses.push(resolve)),
+    );
   },
 
   /** Fails every request without a response. */
