@@ -46,6 +46,20 @@ export default defineConfig(({ mode }) => {
     define,
     plugins: [workletsPlugin],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+    build: {
+      emptyOutDir: true,
+      minify: mode === 'production',
+      reportCompressedSize: false,
+      // The app is one bundle, as it is on a phone.
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: {
+        input: ['dev/index.html', 'dev/app.html'],
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+        moduleTypes: { '.js': 'jsx' },
+        // dev/device/airplaneMode.ts must run before the modules that it affects.
+        output: { strictExecutionOrder: true },
+      },
+    },
     optimizeDeps: {
       // A dependency that is discovered after the start reloads the page, so scan on every start.
       force: true,

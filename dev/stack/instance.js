@@ -31,6 +31,7 @@ function getInstance(kind) {
     apiUrl,
     previewUrl: `http://127.0.0.1:${ports.preview}`,
     dataDirectory,
+    previewDirectory: path.join(dataDirectory, 'preview'),
     serverDirectory: path.join(ROOT_DIRECTORY, 'server'),
     environment: {
       DATABASE_URL: databaseUrl.href,

@@ -1,8 +1,9 @@
-/** Starts the `dev` stack, or with the argument `e2e` a freshly seeded one without Metro. */
+/** Starts the `dev` stack, or with the argument `e2e` a freshly seeded one with a bundled preview and no Metro. */
 const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const { concurrently } = require('concurrently');
+const { buildPreview } = require('./buildPreview');
 const { getInstance } = require('./instance');
 
 const kind = process.argv[2] ?? 'dev';
@@ -12,6 +13,7 @@ const {
   apiUrl,
   previewUrl,
   dataDirectory,
+  previewDirectory,
   serverDirectory,
   environment,
 } = getInstance(kind);
@@ -35,6 +37,17 @@ if (preparation.status !== 0) {
   process.exit(1);
 }
 
+// A bundle loads in a few requests, and the dev server's modules in hundreds for every test.
+if (kind === 'e2e') {
+  buildPreview({
+    mode: 'development',
+    apiUrl,
+    outputDirectory: previewDirectory,
+  });
+}
+const viteCommand =
+  kind === 'e2e' ? `vite preview --outDir "${previewDirectory}"` : 'vite';
+
 const serverCommands = {
   api: `gunicorn dev.wsgi:app --worker-class gevent --bind ${host}:${ports.api} --reload --graceful-timeout 1 --no-control-socket`,
   worker:
@@ -50,7 +63,7 @@ const commands = [
   })),
   {
     name: 'preview',
-    command: `vite --host 127.0.0.1 --port ${ports.preview} --strictPort`,
+    command: `${viteCommand} --host 127.0.0.1 --port ${ports.preview} --strictPort`,
   },
 ];
 if (kind === 'dev') {
