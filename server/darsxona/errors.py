@@ -6,7 +6,8 @@ import time
 
 from flask import Flask, Response
 from flask_limiter import RateLimitExceeded
-from pydantic import ValidationError
+from pydantic import ConfigDict, ValidationError
+from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
@@ -21,6 +22,9 @@ HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "too_large
 
 class ErrorResponse(ResponseSchema):
     """Clients translate `code`. `fields` maps a dotted field path to an error code."""
+
+    # flask-openapi documents this model by its validation aliases.
+    model_config = ConfigDict(alias_generator=to_camel)
 
     code: str
     message: str

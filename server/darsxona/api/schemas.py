@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 
 from pydantic import (
     AfterValidator,
+    AliasGenerator,
     AwareDatetime,
     BaseModel,
     BeforeValidator,
@@ -46,7 +47,8 @@ class QuerySchema(RequestSchema):
 
 class ResponseSchema(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
+        # A validation alias would cost one failed attribute lookup per field of every row.
+        alias_generator=AliasGenerator(serialization_alias=to_camel),
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
