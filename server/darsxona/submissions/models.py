@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,6 +19,8 @@ class Submission(Base):
     __tablename__ = "submissions"
     __table_args__ = (
         UniqueConstraint("test_id", "student_id"),
+        # Ratings and counts read only this index, since `answers` makes the table's rows wide.
+        Index(None, "test_id", "state", postgresql_include=["student_id", "final_score", "grade"]),
         CheckConstraint("grade BETWEEN 1 AND 5", name="grade_range"),
         CheckConstraint("final_score >= 0", name="final_score_not_negative"),
     )

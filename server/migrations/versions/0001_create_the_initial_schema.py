@@ -683,9 +683,21 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_submissions_student_id"), "submissions", ["student_id"], unique=False)
+    op.create_index(
+        op.f("ix_submissions_test_id_state"),
+        "submissions",
+        ["test_id", "state"],
+        unique=False,
+        postgresql_include=["student_id", "final_score", "grade"],
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_submissions_test_id_state"),
+        table_name="submissions",
+        postgresql_include=["student_id", "final_score", "grade"],
+    )
     op.drop_index(op.f("ix_submissions_student_id"), table_name="submissions")
     op.drop_table("submissions")
     op.drop_index(op.f("ix_questions_test_id"), table_name="questions")
