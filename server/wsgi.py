@@ -1,5 +1,6 @@
 """Production entry point: `wsgi:app` for gunicorn and the Flask CLI, `wsgi:celery` for Celery."""
 
+import click
 from pydantic import ValidationError
 
 from darsxona.app import create_app
@@ -17,4 +18,6 @@ except ValidationError as error:
     raise SystemExit("Invalid settings:\n" + "\n".join(problems)) from None
 
 configure_logging()
-app = create_app(settings, create_gateway_sender(settings))
+# gunicorn's workers run no command, and save the memory of the commands' libraries.
+is_command_line = click.get_current_context(silent=True) is not None
+app = create_app(settings, create_gateway_sender(settings), has_commands=is_command_line)

@@ -1,7 +1,5 @@
 """The application factory."""
 
-from pathlib import Path
-
 from flask_mail import Mail
 from redis import Redis
 from redis.backoff import NoBackoff
@@ -13,17 +11,21 @@ from darsxona.api.application import ApiApplication
 from darsxona.auth.code_sender import CodeSender
 from darsxona.config import Settings
 from darsxona.errors import register_error_handlers
-from darsxona.extensions import REDIS_TIMEOUT_OPTIONS, db, jwt, limiter, migrate
-from darsxona.features import register_features
+from darsxona.extensions import REDIS_TIMEOUT_OPTIONS, db, jwt, limiter
+from darsxona.features import register_commands, register_features
 from darsxona.jobs import configure_celery
 from darsxona.realtime.server import configure_socket_server
 from darsxona.request_log import register_request_log
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 1024 * 1024
+# JIT compilation takes longer than any query here. The default random_page_cost of 4 models a
+# spinning disk, and makes the planner scan every course's submissions to read those of one.
+DATABASE_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 
 
-def create_app(settings: Settings, code_sender: CodeSender | None) -> ApiApplication:
+def create_app(
+    settings: Settings, code_sender: CodeSender | None, *, has_commands: bool = True
+) -> ApiApplication:
     """Create the application. Without `code_sender`, sign-in is by e-mail only."""
     app = ApiApplication()
     app.config.update(
@@ -37,7 +39,7 @@ def create_app(settings: Settings, code_sender: CodeSender | None) -> ApiApplica
             "pool_size": 10,
             "max_overflow": 5,
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 2, "options": "-c timezone=UTC"},
+            "connect_args": {"connect_timeout": 2, "options": DATABASE_OPTIONS},
         },
         MAIL_DEFAULT_SENDER=("Darsxona", settings.mail_sender),
         RATELIMIT_STORAGE_URI=settings.redis_url,
@@ -56,13 +58,14 @@ def create_app(settings: Settings, code_sender: CodeSender | None) -> ApiApplica
 
     register_request_log(app)
     db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     jwt.init_app(app)
     limiter.init_app(app)
     Mail(app)
     configure_celery(app, settings)
     register_error_handlers(app)
     register_features(app)
+    if has_commands:
+        register_commands(app)
     configure_socket_server(app, settings)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from typing import Protocol, cast
 
-import httpx
 from flask import current_app
 
 from darsxona.config import Settings
@@ -29,6 +28,9 @@ class GatewayCodeSender:
     token: str | None
 
     def send_code(self, phone: str, code: str, locale: Locale) -> None:
+        # Only the Celery worker sends codes. API workers save the library's memory.
+        import httpx
+
         try:
             httpx.post(
                 self.url,
