@@ -6,7 +6,6 @@ from flask import Response
 from flask.json.provider import DefaultJSONProvider
 from flask_openapi import OpenAPI
 from pydantic import BaseModel
-from pydantic_core import from_json
 
 from darsxona.auth.models import Role
 from darsxona.errors import ErrorResponse, build_error_response, convert_validation_error
@@ -14,8 +13,11 @@ from darsxona.errors import ErrorResponse, build_error_response, convert_validat
 
 class JsonProvider(DefaultJSONProvider):
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        """Unlike `json.loads`, report excessive nesting as `ValueError`, not `RecursionError`."""
-        return from_json(s)
+        """Report excessive nesting as `ValueError`, which Flask treats as a malformed body."""
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("The JSON is nested too deeply.") from error
 
 
 class ApiApplication(OpenAPI):
