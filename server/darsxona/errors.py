@@ -6,9 +6,10 @@ import time
 
 from flask import Flask, Response
 from flask_limiter import RateLimitExceeded
+from psycopg.errors import ForeignKeyViolation
 from pydantic import ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
@@ -110,6 +111,9 @@ def convert_exception(error: Exception) -> ApiError:
         api_error = ApiError(HTTP_ERROR_CODES.get(error.code, "bad_request"), error.name)
         api_error.status = error.code
         return api_error
+    if isinstance(error, IntegrityError) and isinstance(error.orig, ForeignKeyViolation):
+        # Another request deleted the referenced row after this one had looked it up.
+        return NotFoundError("The row of", error.orig.diag.constraint_name)
     if isinstance(error, OperationalError | PoolTimeoutError):
         logger.error("Database is unavailable: %s", type(error).__name__)
         return UnavailableError("service_unavailable", "The database is unavailable.")
