@@ -24,7 +24,7 @@ def create_blueprint(name: str, *roles: Role) -> APIBlueprint:
     )
 
     @blueprint.before_request
-    def authenticate() -> None:
+    def authenticate_caller() -> None:
         if roles and request.method != "OPTIONS":
             authenticate_request(roles)
 

@@ -114,8 +114,8 @@ class QuestionResponse(ResponseSchema):
     points: Points
 
 
-class CourseTestSummary(ResponseSchema):
-    """The submission counts cover active students only."""
+class CourseTestOverview(ResponseSchema):
+    """The fields of a test that both its teacher and its students read."""
 
     id: UUID
     course_id: UUID
@@ -124,17 +124,22 @@ class CourseTestSummary(ResponseSchema):
     opens_at: datetime | None
     closes_at: datetime | None
     status: CourseTestStatus
-    is_locked: bool
-    created_at: datetime
     question_count: int
     max_score: Points
-    submission_count: int
-    pending_review_count: int
 
     @computed_field  # type: ignore[prop-decorator]
     @property
     def phase(self) -> CourseTestPhase:
         return get_phase(self)
+
+
+class CourseTestSummary(CourseTestOverview):
+    """The submission counts cover active students only."""
+
+    is_locked: bool
+    created_at: datetime
+    submission_count: int
+    pending_review_count: int
 
 
 class CourseTestResponse(CourseTestSummary):

@@ -4,13 +4,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from darsxona.api.pagination import Page
 from darsxona.api.schemas import Points, RequestSchema, ResponseSchema
-from darsxona.course_tests.models import CourseTestStatus
-from darsxona.course_tests.phases import CourseTestPhase, get_phase
-from darsxona.course_tests.schemas import MAX_QUESTION_COUNT, OptionIndexes
+from darsxona.course_tests.schemas import MAX_QUESTION_COUNT, CourseTestOverview, OptionIndexes
 from darsxona.submissions.schemas import AnsweredQuestion, SubmissionScore
 
 AnswersInput = Annotated[dict[UUID, OptionIndexes], Field(max_length=MAX_QUESTION_COUNT)]
@@ -53,23 +51,9 @@ class AttemptResponse(AttemptState):
     questions: list[StudentQuestion]
 
 
-class StudentTest(ResponseSchema):
-    id: UUID
-    course_id: UUID
-    title: str
-    time_limit_min: int | None
-    opens_at: datetime | None
-    closes_at: datetime | None
-    status: CourseTestStatus
-    question_count: int
-    max_score: Points
+class StudentTest(CourseTestOverview):
     has_open_attempt: bool
     submission: SubmissionScore | None
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def phase(self) -> CourseTestPhase:
-        return get_phase(self)
 
 
 class StudentTestPage(Page[StudentTest]):

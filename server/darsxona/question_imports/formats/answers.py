@@ -97,9 +97,14 @@ def parse_key_rows(number_row: Line, letter_row: Line) -> list[KeyEntry]:
     if not re.fullmatch(r"(?:\s*\d{1,4}\b){2,}", number_row.text):
         return []
     numbers, letters = number_row.text.split(), letter_row.text.split()
-    if len(numbers) != len(letters) or not all(re.fullmatch(LETTER, s.upper()) for s in letters):
+    if len(numbers) != len(letters) or not all(
+        re.fullmatch(LETTER, letter.upper()) for letter in letters
+    ):
         return []
-    return [KeyEntry(letter_row, int(n), s) for n, s in zip(numbers, letters, strict=True)]
+    return [
+        KeyEntry(letter_row, int(number), letter)
+        for number, letter in zip(numbers, letters, strict=True)
+    ]
 
 
 def read_key(lines: Sequence[Line], start: int) -> tuple[list[KeyEntry], int]:

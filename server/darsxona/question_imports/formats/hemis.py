@@ -73,13 +73,17 @@ def split_merged_questions(block: Block) -> list[Block]:
         current = blocks[-1]
         is_between_marks = (has_mark or is_marked(segment)) and index < last_marked_index
         is_question = join_lines(segment).endswith("?") and not block[-1][-1].text.endswith("?")
-        has_room = len(current) >= 2 and len(block) - index > 2
+        has_enough_segments = len(current) >= 2 and len(block) - index > 2
         stem_index = find_last_paragraph_index(segment) or 1
-        if has_room and len(segment) > 1 and (is_question or (is_between_marks and len(block) > 5)):
+        if (
+            has_enough_segments
+            and len(segment) > 1
+            and (is_question or (is_between_marks and len(block) > 5))
+        ):
             current.append(segment[:stem_index])
             blocks.append([segment[stem_index:]])
             has_mark = False
-        elif has_room and is_question and is_between_marks and len(current) > 2:
+        elif has_enough_segments and is_question and is_between_marks and len(current) > 2:
             blocks.append([segment])
             has_mark = False
         else:

@@ -27,22 +27,22 @@ from darsxona.question_imports.parsed import (
 
 # `7.1991-yilda` and `7 Qaysi`: a question number only where question 7 is expected.
 AMBIGUOUS_NUMBER = re.compile(r"\s*(\d{1,4})(?:\.|\s?[-–:]\s|\s)\s*")
-RULE = re.compile(r"\s*[-+=*]{3,}")
+SEPARATOR_LINE = re.compile(r"\s*[-+=*]{3,}")
 
 
 @dataclass
-class Item:
+class QuestionBlock:
     number: int | None
     stem: list[Line]
     option_list: OptionList
 
 
-def remove_rules(lines: Sequence[Line]) -> list[Line]:
-    """Treat a rule between questions, such as `++++` or `----`, as a blank line."""
+def remove_separator_lines(lines: Sequence[Line]) -> list[Line]:
+    """Treat a separator between questions, such as `++++` or `----`, as a blank line."""
     return [
-        line._replace(follows_blank=True) if RULE.fullmatch(previous.text) else line
+        line._replace(follows_blank=True) if SEPARATOR_LINE.fullmatch(previous.text) else line
         for previous, line in pairwise([Line(0, ""), *lines])
-        if not RULE.fullmatch(line.text)
+        if not SEPARATOR_LINE.fullmatch(line.text)
     ]
 
 
@@ -63,19 +63,19 @@ def normalize_number(lines: Sequence[Line], expected_number: int) -> list[Line]:
     return normalized
 
 
-def split_stems(lines: Sequence[Line]) -> list[Item]:
+def split_stems(lines: Sequence[Line]) -> list[QuestionBlock]:
     """Split `lines` at each next question number. A list from 1 stays inside its question."""
-    items: list[Item] = []
+    blocks: list[QuestionBlock] = []
     list_number = 0
     for line in lines:
         number, text = parse_question_number(line.text)
-        if not items or (number and number - 1 == items[-1].number != list_number):
-            items.append(Item(number, [line._replace(text=text)], OptionList()))
+        if not blocks or (number and number - 1 == blocks[-1].number != list_number):
+            blocks.append(QuestionBlock(number, [line._replace(text=text)], OptionList()))
             list_number = -1
         else:
-            items[-1].stem.append(line)
+            blocks[-1].stem.append(line)
             list_number = list_number if number is None else number
-    return items
+    return blocks
 
 
 def attach_wrapped_lines(option_list: OptionList, lines: Sequence[Line]) -> Sequence[Line]:
@@ -90,49 +90,51 @@ def attach_wrapped_lines(option_list: OptionList, lines: Sequence[Line]) -> Sequ
     return []
 
 
-def collect_items(
+def collect_blocks(
     option_lists: Sequence[OptionList], final_lines: list[Line], bank: ParsedBank
-) -> list[Item]:
+) -> list[QuestionBlock]:
     numbered_count = sum(is_numbered(option_list.preceding_lines) for option_list in option_lists)
-    items: list[Item] = []
+    blocks: list[QuestionBlock] = []
     for option_list in [*option_lists, OptionList(final_lines)]:
         lines = option_list.preceding_lines
-        if numbered_count * 2 >= len(option_lists) or not items:
-            previous_number = (items[-1].number if items else None) or 0
+        if numbered_count * 2 >= len(option_lists) or not blocks:
+            previous_number = (blocks[-1].number if blocks else None) or 0
             lines = normalize_number(lines, previous_number + 1) if numbered_count else lines
         has_question = bool(option_list.options) or is_numbered(lines)
         stem_index = find_stem_index(lines) if has_question else len(lines)
         other_lines: Sequence[Line] = lines[:stem_index]
-        if items:
-            other_lines = attach_wrapped_lines(items[-1].option_list, other_lines)
+        if blocks:
+            other_lines = attach_wrapped_lines(blocks[-1].option_list, other_lines)
         bank.unrecognized_lines += other_lines
-        items += split_stems(lines[stem_index:])
+        blocks += split_stems(lines[stem_index:])
         if option_list.options:
             if not lines:
-                items.append(Item(None, [], option_list))
-            items[-1].option_list = option_list
-    return items
+                blocks.append(QuestionBlock(None, [], option_list))
+            blocks[-1].option_list = option_list
+    return blocks
 
 
-def apply_key(entries: Sequence[KeyEntry], items: Sequence[Item], bank: ParsedBank) -> None:
+def apply_key(
+    entries: Sequence[KeyEntry], blocks: Sequence[QuestionBlock], bank: ParsedBank
+) -> None:
     """An entry applies if exactly one unanswered question above it has its number."""
-    items_by_number: dict[int, list[Item]] = defaultdict(list)
-    for position, item in enumerate(items, start=1):
-        if item.stem and item.option_list.answer is None:
-            items_by_number[item.number or position].append(item)
+    blocks_by_number: dict[int, list[QuestionBlock]] = defaultdict(list)
+    for position, block in enumerate(blocks, start=1):
+        if block.stem and block.option_list.answer is None:
+            blocks_by_number[block.number or position].append(block)
     unapplied_lines = set()
     for entry in entries:
-        candidates = items_by_number[entry.question_number]
-        if sum(item.stem[0].number < entry.line.number for item in candidates[:2]) == 1:
+        candidates = blocks_by_number[entry.question_number]
+        if sum(block.stem[0].number < entry.line.number for block in candidates[:2]) == 1:
             candidates.pop(0).option_list.answer = entry.value
         else:
             unapplied_lines.add(entry.line)
     bank.unrecognized_lines += unapplied_lines
 
 
-def build_question(item: Item) -> ParsedQuestion:
-    options, answer = item.option_list.options, item.option_list.answer
-    question = ParsedQuestion((item.stem or options[0].lines)[0].number, join_lines(item.stem))
+def build_question(block: QuestionBlock) -> ParsedQuestion:
+    options, answer = block.option_list.options, block.option_list.answer
+    question = ParsedQuestion((block.stem or options[0].lines)[0].number, join_lines(block.stem))
     ordered_keys = sort_keys([option.label.key for option in options])
     if ordered_keys is None:
         question.problem_codes.add(ImportProblemCode.IRREGULAR_STRUCTURE)
@@ -156,7 +158,7 @@ def build_question(item: Item) -> ParsedQuestion:
 
 
 def parse_lettered(lines: Sequence[Line], syntax: LabelSyntax) -> ParsedBank:
-    question_lines, key_entries = extract_keys(remove_rules(lines))
+    question_lines, key_entries = extract_keys(remove_separator_lines(lines))
     question_lines = [line for line in split_inline_answers(question_lines) if line.text.strip()]
     split_lines: list[Line] = []
     for line in split_option_rows(question_lines, syntax):
@@ -165,7 +167,7 @@ def parse_lettered(lines: Sequence[Line], syntax: LabelSyntax) -> ParsedBank:
     option_lists, final_lines = group_option_lists(split_lines, syntax)
     bank = ParsedBank()
     if option_lists:
-        items = collect_items(option_lists, final_lines, bank)
-        apply_key(key_entries, items, bank)
-        bank.questions = [build_question(item) for item in items]
+        blocks = collect_blocks(option_lists, final_lines, bank)
+        apply_key(key_entries, blocks, bank)
+        bank.questions = [build_question(block) for block in blocks]
     return bank

@@ -88,7 +88,9 @@ def group_option_lists(
         elif label and starts_list(label, next_label):
             if option_lists and is_stem_content(option_lists[-1], text_lines):
                 previous = option_lists.pop()
-                previous.preceding_lines += [x for option in previous.options for x in option.lines]
+                previous.preceding_lines += [
+                    option_line for option in previous.options for option_line in option.lines
+                ]
                 previous.preceding_lines += text_lines
                 text_lines = previous.preceding_lines
             option_lists.append(OptionList(text_lines, [Option(label, [line])]))

@@ -15,7 +15,7 @@ from darsxona.question_imports.parsed import (
 )
 
 QUESTION_PREFIX = re.compile(r"\s*(?:#(?!include|define|pragma|ifn?def|endif)|\?|S:)\s*")
-# Word replaces a leading hyphen with a dash. A run of signs is a rule or a HEMIS separator.
+# Word replaces a leading hyphen with a dash. A run of signs is a separator line.
 OPTION = re.compile(r"\s*(?![-+=]{3,}$)(?P<sign>[-+=–—−]):?(?P<gap>\s*)(?P<text>.*)")
 PICTURE_REFERENCE = re.compile(r"\s*@.+\.(?:jpe?g|png|gif|bmp|[ew]mf)", re.IGNORECASE)
 

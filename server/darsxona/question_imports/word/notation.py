@@ -23,7 +23,7 @@ def convert_symbols(text: str) -> str:
     return "".join(SYMBOL_FONT.get(chr(ord(c) & 0xFF), UNREADABLE_FORMULA) for c in text)
 
 
-def parenthesize(text: str) -> str:
+def parenthesize_operand(text: str) -> str:
     return text if ATOMIC_OPERAND.fullmatch(text) else f"({text})"
 
 
@@ -31,7 +31,7 @@ def format_script(text: str, characters: dict[str, str], operator: str) -> str:
     content = text.strip()
     if all(character in characters for character in content):
         return "".join(characters.get(character, character) for character in text)
-    return text.replace(content, operator + parenthesize(content))
+    return text.replace(content, operator + parenthesize_operand(content))
 
 
 def format_superscript(text: str) -> str:
@@ -79,19 +79,19 @@ def read_math(element: Element) -> str:
             return element.text or ""
         case "f" if find_value(element, "fPr", "type") != "noBar":
             numerator, denominator = read_operand(element, "num"), read_operand(element, "den")
-            return f"{parenthesize(numerator)}/{parenthesize(denominator)}"
+            return f"{parenthesize_operand(numerator)}/{parenthesize_operand(denominator)}"
         case "sSup" | "sSub" | "sSubSup":
             base = read_operand(element, "e")
             return (
-                (parenthesize(base) if "/" in base else base)
+                (parenthesize_operand(base) if "/" in base else base)
                 + format_subscript(read_operand(element, "sub"))
                 + format_superscript(read_operand(element, "sup"))
             )
         case "rad":
             degree = read_operand(element, "deg")
-            radicand = parenthesize(read_operand(element, "e"))
+            radicand = parenthesize_operand(read_operand(element, "e"))
             sign = ROOT_SIGNS.get(degree)
-            return sign + radicand if sign else f"{radicand}^(1/{parenthesize(degree)})"
+            return sign + radicand if sign else f"{radicand}^(1/{parenthesize_operand(degree)})"
         case "d":
             return read_delimited(element)
         case "func":
