@@ -6,6 +6,7 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));
 jest.mock(
   'socket.io-client',
   () => require('./socketServer').socketClientModule,

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,7 +17,7 @@ export interface SheetProps {
   isVisible: boolean;
   title: string;
   onClose(): void;
-  /** Called after the closing animation. iOS can present another modal or a picker only then. */
+  /** Called once the modal is dismissed. iOS can present another modal or a picker only then. */
   onHidden?: () => void;
   /** Other sheets are hidden during a call, because a modal would cover the call screen. */
   isAboveCall?: boolean;
@@ -37,13 +37,25 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
   const isSuspended = useCall(state => state.isScreenFocused && !isAboveCall);
+
+  function handleHidden(): void {
+    if (!isVisible) {
+      onHidden?.();
+    }
+  }
+  // `onModalHide` precedes the native dismissal, which only iOS reports and has to wait for.
+  const hiddenProps =
+    Platform.OS === 'ios'
+      ? { onDismiss: handleHidden }
+      : { onModalHide: handleHidden };
+
   return (
     <Modal
       isVisible={isVisible && !isSuspended}
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => !isVisible && onHidden?.()}
+      {...hiddenProps}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropTransitionInTiming={animationMs}
