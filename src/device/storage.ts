@@ -5,7 +5,7 @@ export interface SecureStorage {
   removeToken(): Promise<void>;
 }
 
-/** Persistent string storage. A value must stay under 2 MB. */
+/** Persistent string storage. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;

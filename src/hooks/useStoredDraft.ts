@@ -22,7 +22,7 @@ export function useStoredDraft<Value>(name: string): StoredDraft<Value> {
   useEffect(() => {
     void accountStorage
       .getItem(key)
-      // Android cannot read a row of over 2 MB. The editor must still open.
+      // The editor must open even if its draft cannot be read.
       .catch(() => null)
       .then(json => setRestored(json === null ? null : JSON.parse(json)));
   }, [key]);

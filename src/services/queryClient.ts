@@ -12,7 +12,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-// An Android storage row holds 2 MB, and a Cyrillic character takes two bytes.
+// Every persisted response is parsed before the first frame.
 const MAX_PERSISTED_LENGTH = 950_000;
 
 export const queryClient = new QueryClient({

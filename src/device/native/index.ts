@@ -9,8 +9,9 @@ import { files } from './files';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { createSocketPushGateway } from './pushGateway';
+import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
-import { secureStorage, storage } from './storage';
+import { storage } from './storage';
 import { connectivity, system } from './system';
 import { views } from './views';
 
