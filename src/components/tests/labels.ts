@@ -1,16 +1,14 @@
-import {
-  getPhaseChangeTime,
-  type TestSummary,
-} from '../../hooks/queries/tests';
+import type { TestSummary } from '../../hooks/queries/tests';
 import { i18n } from '../../i18n';
 import { formatDateTime, formatNumber } from '../../i18n/format';
+import { getPhaseChangeTime } from '../../services/testPhase';
 import { MAX_TITLE_LENGTH } from './limits';
 
 function preventWrapping(text: string): string {
   return text.replace(/ /g, '\u00a0');
 }
 
-export function formatPoints(points: number): string {
+function formatPoints(points: number): string {
   const count = Number(points.toFixed(2));
   return i18n.t('tests.pointCount', { count, value: formatNumber(count) });
 }

@@ -6,6 +6,7 @@ import {
 import { api, fetchAllPages } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/queryClient';
+import { getRefetchDelay } from '../../services/testPhase';
 
 export type Submission = Schemas['SubmissionResponse'];
 export type SubmissionScore = Schemas['SubmissionScore'];
@@ -29,6 +30,8 @@ const getResultsQuery = (id: string) =>
       ]);
       return { ...results, submissions };
     },
+    refetchInterval: ({ state }) =>
+      getRefetchDelay(state.data && [state.data.test]),
     meta: { persist: true },
   });
 

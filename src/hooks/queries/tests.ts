@@ -8,6 +8,7 @@ import {
 import { api, fetchAllPages } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/queryClient';
+import { getRefetchDelay } from '../../services/testPhase';
 import { invalidateCourses } from './courses';
 import { invalidateGrading } from './submissions';
 
@@ -15,35 +16,12 @@ export type TestSummary = Schemas['CourseTestSummary'];
 export type CourseTest = Schemas['CourseTestResponse'];
 
 const SAVE_TIMEOUT_MS = 60_000;
-const MIN_REFETCH_DELAY_MS = 5_000;
-const MAX_REFETCH_DELAY_MS = 3_600_000;
 
 const testKeys = {
   all: ['tests'],
   list: (courseId: string) => ['tests', 'list', courseId],
   detail: (testId?: string) => ['tests', 'detail', testId],
 };
-
-export function getPhaseChangeTime(test: TestSummary): string | null {
-  const times = {
-    draft: null,
-    scheduled: test.opensAt,
-    open: test.closesAt,
-    closed: null,
-  };
-  return times[test.phase];
-}
-
-/** Returns the delay until one of `tests` opens or closes, or false if none will. */
-function getRefetchDelay(tests: TestSummary[] = []): number | false {
-  const delays = tests
-    .flatMap(test => getPhaseChangeTime(test) ?? [])
-    .map(time => Date.parse(time) - Date.now());
-  return (
-    delays.length > 0 &&
-    Math.max(MIN_REFETCH_DELAY_MS, Math.min(MAX_REFETCH_DELAY_MS, ...delays))
-  );
-}
 
 export function useTestListQuery(id: string): UseQueryResult<TestSummary[]> {
   return useQuery({
@@ -65,6 +43,7 @@ export function useTestQuery(id?: string): UseQueryResult<CourseTest> {
       ? ({ signal }) => api.get('/tests/{id}', { path: { id }, signal })
       : skipToken,
     refetchOnMount: 'always',
+    refetchInterval: ({ state }) => getRefetchDelay(state.data && [state.data]),
   });
 }
 
