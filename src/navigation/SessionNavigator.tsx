@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useLocaleSync } from '../hooks/useLocaleSync';
 import { useSocketConnection } from '../hooks/useSocketConnection';
 import { callArea } from '../screens/calls';
@@ -14,6 +14,7 @@ import { notificationArea } from '../screens/notifications';
 import { profileArea } from '../screens/profile';
 import { settingsArea } from '../screens/settings';
 import { testArea } from '../screens/tests';
+import { cancelConfirmation } from '../store/confirmation';
 import { useSession } from '../store/session';
 import { CourseTabs } from './CourseTabs';
 import { MainTabs } from './MainTabs';
@@ -45,6 +46,8 @@ const SESSION_COMPONENTS = AREAS.flatMap(area => area.sessionComponents ?? []);
 function SessionServices(): null {
   useSocketConnection();
   useLocaleSync();
+  // The dialog is mounted outside the session, and the token can expire while it is open.
+  useEffect(() => cancelConfirmation, []);
   return null;
 }
 

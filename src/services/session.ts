@@ -16,7 +16,8 @@ export async function restoreSession(device: DeviceServices): Promise<void> {
     device.secureStorage.getToken().catch(() => null),
     accountStorage.getItem(ACCOUNT_ID_KEY),
     restoreAccountStores(),
-    restoreQueries(),
+    // Cached responses are fetched again, so a failure to read them must not block the launch.
+    restoreQueries().catch(() => undefined),
   ]);
   // The iOS keychain survives an uninstall, so a token without an account ID is ignored.
   useSession.setState({
@@ -49,6 +50,7 @@ export async function startSession(
 /** Removes the token and all of the account's data from this device. */
 export async function endSession(device: DeviceServices): Promise<void> {
   useSession.setState({ token: null, accountId: null, isNewUser: false });
-  await device.secureStorage.removeToken();
-  await clearAccountData(device);
+  await device.secureStorage
+    .removeToken()
+    .finally(() => clearAccountData(device));
 }

@@ -29,3 +29,9 @@ export function requestConfirmation(
     useConfirmation.setState({ request: { ...options, resolve } }),
   );
 }
+
+/** Removes the open dialog, whose request resolves to false. */
+export function cancelConfirmation(): void {
+  useConfirmation.getState().request?.resolve(false);
+  useConfirmation.setState({ request: null });
+}

@@ -27,6 +27,8 @@ export function WebPage({
         // The library opens a URL outside this list in another app, without asking the handler below.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={isAllowedRequest}
+        // Cookies would outlive the teacher's session.
+        incognito
         allowsFullscreenVideo
         allowsInlineMediaPlayback
         accessibilityLabel={accessibilityLabel}
