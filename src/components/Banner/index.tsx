@@ -60,7 +60,13 @@ export function Banner({
   );
 }
 
+/** A banner between a screen's header and its body, which has no gutter of its own. */
+export function ScreenBanner(props: Omit<BannerProps, 'style'>): ReactElement {
+  return <Banner {...props} style={styles.screenBanner} />;
+}
+
 const styles = StyleSheet.create({
+  screenBanner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,16 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { describeError } from '../../i18n/errors';
 import { isConnectionError } from '../../services/api/ApiError';
-import { sizes, spacing } from '../../theme';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { ScreenBanner } from '../Banner';
+import { LoadError } from '../LoadError';
 import { ScreenScroll } from '../ScreenScroll';
 import { Skeleton, SkeletonRows } from '../Skeleton';
 
@@ -47,12 +41,11 @@ export function QueryView<Data>({
     return (
       <>
         {isRefreshFailed && (
-          <Banner
+          <ScreenBanner
             icon={CircleAlert}
             tone="error"
             text={t('common.refreshFailed')}
             action={retryAction}
-            style={styles.banner}
           />
         )}
         {children(data)}
@@ -62,23 +55,13 @@ export function QueryView<Data>({
   if (error) {
     return (
       <ScreenScroll>
-        <EmptyState
-          icon={CloudOff}
-          accentIcons={[
-            RefreshCw,
-            isConnectionError(error) ? WifiOff : CircleAlert,
-          ]}
+        <LoadError
           title={errorTitle}
           message={describeError(error)}
-        >
-          <Button icon={RefreshCw} {...retryAction} />
-        </EmptyState>
+          onRetry={retryAction.onPress}
+        />
       </ScreenScroll>
     );
   }
   return <Skeleton>{skeleton ?? <SkeletonRows />}</Skeleton>;
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
-});

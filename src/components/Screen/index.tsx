@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { queryClient } from '../../services/queryClient';
 import { useConnection } from '../../store/connection';
 import { createStyles, sizes, spacing } from '../../theme';
-import { Banner } from '../Banner';
+import { ScreenBanner } from '../Banner';
 import { HasFooterContext } from './contentInsets';
 import { Wash } from './Wash';
 
@@ -44,11 +44,10 @@ export function Screen({
       {backdrop}
       {header}
       {!(hasNetwork && isServerReachable) && offlineText !== null && (
-        <Banner
+        <ScreenBanner
           icon={WifiOff}
           text={offlineText ?? t('common.offline')}
           action={hasNetwork ? retryAction : undefined}
-          style={styles.banner}
         />
       )}
       <KeyboardAvoidingView
@@ -76,7 +75,6 @@ export function Screen({
 
 const useStyles = createStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  banner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
   body: { flex: 1 },
   footer: {
     gap: spacing.sm,

@@ -1,10 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCourseQuery } from '../../hooks/queries/courses';
-import { sizes, spacing } from '../../theme';
-import { Banner } from '../Banner';
+import { ScreenBanner } from '../Banner';
 import { StackHeader } from '../Header';
 import { InstitutionCaption } from '../institutions/InstitutionCaption';
 import { Screen } from '../Screen';
@@ -38,11 +36,7 @@ export function CourseTabFrame({
       }
     >
       {course?.status === 'draft' && (
-        <Banner
-          icon={EyeOff}
-          text={t('courses.draftNotice')}
-          style={styles.banner}
-        />
+        <ScreenBanner icon={EyeOff} text={t('courses.draftNotice')} />
       )}
       {isDeleted ? (
         <DeletedNotice title={t('courses.delete.done')} />
@@ -52,7 +46,3 @@ export function CourseTabFrame({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
-});

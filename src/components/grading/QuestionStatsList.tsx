@@ -1,7 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,10 +11,9 @@ import { describeError } from '../../i18n/errors';
 import type { Schemas } from '../../services/api/types';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { Chip } from '../Chip';
-import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
+import { LoadError } from '../LoadError';
 import { ProgressBar } from '../ProgressBar';
 import { ScreenList } from '../ScreenList';
 import { SkeletonRows } from '../Skeleton';
@@ -104,17 +101,11 @@ export function QuestionStatsList({
       ListHeaderComponent={header}
       ListEmptyComponent={
         error ? (
-          <EmptyState
-            icon={CloudOff}
+          <LoadError
             title={t('grading.stats.loadFailed')}
             message={describeError(error)}
-          >
-            <Button
-              icon={RefreshCw}
-              label={t('common.actions.retry')}
-              onPress={refetch}
-            />
-          </EmptyState>
+            onRetry={refetch}
+          />
         ) : (
           <SkeletonRows />
         )

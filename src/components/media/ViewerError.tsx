@@ -1,44 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../store/connection';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import type { ReactElement } from 'react';
+import { LoadError, type LoadErrorProps } from '../LoadError';
 import { ScreenScroll } from '../ScreenScroll';
 
-export interface ViewerErrorProps {
-  title: string;
-  message: string;
-  onRetry(): void;
-  /** The button of another way to open the content. */
-  children?: ReactNode;
-}
-
-export function ViewerError({
-  title,
-  message,
-  onRetry,
-  children,
-}: ViewerErrorProps): ReactElement {
-  const { t } = useTranslation();
+export function ViewerError(props: LoadErrorProps): ReactElement {
   return (
     <ScreenScroll>
-      <EmptyState
-        icon={CloudOff}
-        accentIcons={[RefreshCw, useIsOnline() ? CircleAlert : WifiOff]}
-        title={title}
-        message={message}
-      >
-        <Button
-          icon={RefreshCw}
-          label={t('common.actions.retry')}
-          onPress={onRetry}
-        />
-        {children}
-      </EmptyState>
+      <LoadError {...props} />
     </ScreenScroll>
   );
 }

@@ -1,23 +1,20 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import IdCard from 'lucide-react-native/icons/id-card';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePhotoUpload } from '../../hooks/media/usePhotoUpload';
 import {
   useVerificationMutation,
   type Profile,
 } from '../../hooks/queries/profile';
 import { formatDate } from '../../i18n/format';
-import { requireOnline } from '../../services/requireOnline';
 import { showToast } from '../../store/toast';
 import { createStyles, radius, spacing, type Tone } from '../../theme';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { IconTile } from '../IconTile';
-import { PhotoSourceSheet } from '../media/PhotoSourceSheet';
+import { PhotoUploadButton } from '../media/PhotoUploadButton';
 
 const STATUS_TONES: Record<Profile['verification'], Tone> = {
   none: 'neutral',
@@ -28,30 +25,18 @@ const STATUS_TONES: Record<Profile['verification'], Tone> = {
 
 function DocumentUpload({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const photoUpload = usePhotoUpload();
   const verification = useVerificationMutation();
   return (
-    <>
-      <Button
-        variant="secondary"
-        isCompact
-        label={label}
-        isLoading={photoUpload.progress !== null || verification.isPending}
-        onPress={requireOnline(() => setIsSheetVisible(true))}
-      />
-      <PhotoSourceSheet
-        photoUpload={photoUpload}
-        isVisible={isSheetVisible}
-        title={label}
-        onClose={() => setIsSheetVisible(false)}
-        onUploaded={media =>
-          verification.mutate(media.id, {
-            onSuccess: () => showToast(t('profile.verification.sent')),
-          })
-        }
-      />
-    </>
+    <PhotoUploadButton
+      variant="secondary"
+      label={label}
+      isSaving={verification.isPending}
+      onUploaded={media =>
+        verification.mutate(media.id, {
+          onSuccess: () => showToast(t('profile.verification.sent')),
+        })
+      }
+    />
   );
 }
 

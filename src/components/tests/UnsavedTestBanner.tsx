@@ -1,10 +1,8 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
-import { sizes, spacing } from '../../theme';
-import { Banner } from '../Banner';
+import { ScreenBanner } from '../Banner';
 import { getStoredDraftName } from './editor/useEditorStore';
 
 export interface UnsavedTestBannerProps {
@@ -20,15 +18,10 @@ export function UnsavedTestBanner({
   const { t } = useTranslation();
   const { restored } = useStoredDraft(getStoredDraftName(courseId));
   return restored ? (
-    <Banner
+    <ScreenBanner
       icon={RotateCcw}
       text={t('tests.unsaved.text')}
       action={{ label: t('tests.unsaved.action'), onPress: onOpen }}
-      style={styles.banner}
     />
   ) : null;
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
-});

@@ -30,16 +30,13 @@ export type TimelineRow =
 
 type PeerState = Pick<Conversation, 'peerStudentId' | 'peerReadSequence'>;
 
-export function convertMessage(
-  message: Message,
-  peer: PeerState,
-): DisplayMessage {
+function convertMessage(message: Message, peer: PeerState): DisplayMessage {
   const ownStatus = message.sequence <= peer.peerReadSequence ? 'read' : 'sent';
   const isOwn = message.senderId !== peer.peerStudentId;
   return { ...message, status: isOwn ? ownStatus : null, outboxItem: null };
 }
 
-export function convertOutboxItem(outboxItem: OutboxItem): DisplayMessage {
+function convertOutboxItem(outboxItem: OutboxItem): DisplayMessage {
   const {
     id,
     kind,

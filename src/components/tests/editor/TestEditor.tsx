@@ -3,7 +3,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Save from 'lucide-react-native/icons/save';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { CourseTest } from '../../../hooks/queries/tests';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -12,8 +11,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { requireOnline } from '../../../services/requireOnline';
 import { requestConfirmation } from '../../../store/confirmation';
 import { showToast } from '../../../store/toast';
-import { sizes, spacing } from '../../../theme';
-import { Banner } from '../../Banner';
+import { ScreenBanner } from '../../Banner';
 import { IconButton } from '../../IconButton';
 import { Screen } from '../../Screen';
 import { MAX_QUESTION_COUNT } from '../limits';
@@ -140,20 +138,18 @@ export function TestEditor({
       }
     >
       {test?.isLocked ? (
-        <Banner
+        <ScreenBanner
           icon={Lock}
           text={t('tests.locked.unsavedNotice')}
           action={discardAction}
-          style={styles.banner}
         />
       ) : (
         isRestored && (
-          <Banner
+          <ScreenBanner
             icon={RotateCcw}
             tone="brand"
             text={t('tests.editor.restored')}
             action={discardAction}
-            style={styles.banner}
           />
         )
       )}
@@ -161,7 +157,3 @@ export function TestEditor({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
-});
