@@ -40,5 +40,9 @@ export const sharing: Sharing = {
   },
 
   copyText: text => Clipboard.setString(text),
-  readClipboardText: () => Clipboard.getString(),
+  async readClipboardText() {
+    const text = await Clipboard.getString();
+    // For a copied image or file, the library returns the string "null" on Android.
+    return text === 'null' ? '' : text;
+  },
 };
