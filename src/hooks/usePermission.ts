@@ -19,7 +19,8 @@ export function usePermission(): PermissionState {
   const requestPermissions = useCallback(
     async (...names: PermissionName[]) => {
       for (const name of names) {
-        if (!(await permissions.request(name))) {
+        // Android rejects a request while the app has no activity.
+        if (!(await permissions.request(name).catch(() => false))) {
           setDeniedPermission(name);
           return false;
         }

@@ -22,9 +22,10 @@ export function useStoredDraft<Value>(name: string): StoredDraft<Value> {
   useEffect(() => {
     void accountStorage
       .getItem(key)
+      .then(json => (json === null ? null : JSON.parse(json)))
       // The editor must open even if its draft cannot be read.
       .catch(() => null)
-      .then(json => setRestored(json === null ? null : JSON.parse(json)));
+      .then(setRestored);
   }, [key]);
 
   const saveDraft = useCallback(

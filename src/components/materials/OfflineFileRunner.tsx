@@ -17,7 +17,8 @@ import { MountedTask } from './MountedTask';
 
 /** Lists the offline copies, and removes the temporary files of earlier sessions. */
 async function loadStoredFiles(files: Files): Promise<void> {
-  const entries = await files.list();
+  // If the store cannot be listed, each file counts as missing and its download reports the cause.
+  const entries = await files.list().catch(() => []);
   useDownloads.setState({
     storedSizes: Object.fromEntries(
       entries
