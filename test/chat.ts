@@ -4,6 +4,7 @@ import type { Conversation } from '../src/hooks/queries/chat';
 import type { Schemas } from '../src/services/api/types';
 import { pressButton } from './actions';
 import { addMessage } from './api/handlers/chat';
+import { buildMedia } from './api/handlers/materials';
 import { apiServer } from './api/server';
 import { i18n, openScreen, renderApp } from './renderApp';
 import { socketServer } from './socketServer';
@@ -47,26 +48,21 @@ export async function publishText(conversation: Conversation, text: string) {
   );
 }
 
-export function buildMedia(
+export function buildVoiceMedia(
   values: Partial<Schemas['MediaResponse']> = {},
-): Schemas['MediaResponse'] {
-  const id = crypto.randomUUID();
-  return {
-    id,
-    url: `http://api.test/media/${id}/content`,
+) {
+  return buildMedia({
     kind: 'audio',
-    state: 'ready',
     fileName: 'voice.m4a',
     contentType: 'audio/mp4',
-    sizeBytes: 1024,
     ...values,
-  };
+  });
 }
 
 /** Reports every upload as already complete. */
 export function completeUploads() {
   apiServer.handle('post', '/uploads', ({ body }) => {
-    const media = buildMedia({ id: body.id });
+    const media = buildVoiceMedia({ id: body.id });
     return { id: media.id, receivedBytes: body.sizeBytes, media };
   });
 }

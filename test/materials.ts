@@ -1,12 +1,8 @@
-import { screen } from '@testing-library/react-native';
 import type { LocalFile } from '../src/device/files';
+import { pressButton } from './actions';
 import { openScreen, renderApp } from './renderApp';
 
 type Session = Awaited<ReturnType<typeof renderApp>>;
-
-export async function pressButton({ user }: Session, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 export function openMaterialsTab(courseId: string) {
   return openScreen('CourseDetail', { courseId, tab: 'Materials' });
@@ -20,14 +16,11 @@ export async function renderMaterialsTab(courseId: string): Promise<Session> {
 
 export async function addTextbooks(session: Session, ...files: LocalFile[]) {
   session.device.pickers.pickDocuments.mockResolvedValue(files);
-  await pressButton(session, 'Material qoʻshish');
-  await pressButton(session, /^Darslik/);
+  await pressButton('Material qoʻshish');
+  await pressButton(/^Darslik/);
 }
 
-export async function chooseMenuAction(
-  session: Session,
-  action: string | RegExp,
-) {
-  await pressButton(session, /^Amallar: /);
-  await pressButton(session, action);
+export async function chooseMenuAction(action: string | RegExp) {
+  await pressButton(/^Amallar: /);
+  await pressButton(action);
 }

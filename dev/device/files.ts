@@ -20,7 +20,7 @@ async function writeBlob(key: string, blob: Blob): Promise<void> {
   await cache.put(getCachePath(key), new Response(blob));
 }
 
-async function transfer(
+async function runTransfer(
   { url, headers, signal, onProgress }: TransferOptions,
   config: AxiosRequestConfig,
 ): Promise<{ status: number; data: Blob }> {
@@ -40,7 +40,7 @@ async function transfer(
 
 export const files: Files = {
   async uploadChunk({ uri, start, end, ...options }) {
-    const { status, data } = await transfer(
+    const { status, data } = await runTransfer(
       {
         ...options,
         headers: {
@@ -58,14 +58,14 @@ export const files: Files = {
       'file',
       new File([getBlob(file.uri)], file.name, { type: file.contentType }),
     );
-    const { status, data } = await transfer(options, {
+    const { status, data } = await runTransfer(options, {
       method: 'POST',
       data: form,
     });
     return { status, body: await data.text() };
   },
   async download({ key, ...options }) {
-    const { status, data } = await transfer(options, { method: 'GET' });
+    const { status, data } = await runTransfer(options, { method: 'GET' });
     if (status !== 200) {
       return { status, body: await data.text() };
     }

@@ -62,7 +62,7 @@ async function runTransfer(
   }
 }
 
-async function upload(
+async function sendUpload(
   options: TransferOptions,
   method: 'PUT' | 'POST',
   contentType: string,
@@ -82,7 +82,7 @@ export const files: Files = {
     const chunkPath = createTemporaryPath();
     try {
       await fs.slice(convertUriToPath(uri), chunkPath, start, end);
-      return await upload(
+      return await sendUpload(
         options,
         'PUT',
         'application/octet-stream',
@@ -97,7 +97,7 @@ export const files: Files = {
     const path = convertUriToPath(file.uri);
     // For a missing file the library sends an empty part instead of rejecting.
     await fs.stat(path);
-    return upload(options, 'POST', 'multipart/form-data', [
+    return sendUpload(options, 'POST', 'multipart/form-data', [
       {
         name: 'file',
         // The library writes it into the part's header unescaped.

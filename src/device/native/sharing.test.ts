@@ -8,7 +8,9 @@ jest.mock('react-native-blob-util', () =>
 );
 jest.mock('expo-modules-core', () => ({ uuid: { v4: () => 'id' } }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-clipboard/clipboard', () => ({
+  getString: async () => 'null',
+}));
 
 it.each([
   ['android', 'sms:+998901234567,1050?body=A%20%26%20B'],
@@ -33,4 +35,8 @@ it('shares a file under its display name', async () => {
   expect(FileShare.open.mock.lastCall[0].url).toBe(
     'file:///app/Caches/id/Algebra%209_A.xlsx',
   );
+});
+
+it('reads a copied image as no text', async () => {
+  expect(await sharing.readClipboardText()).toBe('');
 });

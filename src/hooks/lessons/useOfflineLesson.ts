@@ -38,7 +38,7 @@ export function useOfflineLesson(lessonId: string): OfflineLesson {
   const files = useOfflineProgress(getSavedLessonKey(lessonId));
   const retry = requireOnline(retryDownloads);
 
-  async function remove(): Promise<void> {
+  async function removeCopy(): Promise<void> {
     // While offline, the copy cannot be downloaded again after an accidental tap.
     const isConfirmed =
       isOnline() ||
@@ -62,8 +62,8 @@ export function useOfflineLesson(lessonId: string): OfflineLesson {
     };
   }
   if (copy === null) {
-    return { status: 'downloading', fraction: 0, retry, toggle: remove };
+    return { status: 'downloading', fraction: 0, retry, toggle: removeCopy };
   }
   const status = files.status === 'none' ? 'saved' : files.status;
-  return { ...files, status, retry, toggle: remove };
+  return { ...files, status, retry, toggle: removeCopy };
 }

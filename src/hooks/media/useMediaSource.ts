@@ -54,17 +54,17 @@ export function useMediaSource(file: SourceFile): MediaSource {
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    function update(values: Partial<MediaSource>): void {
+    function updateSource(values: Partial<MediaSource>): void {
       if (!signal.aborted) {
         setSource(previous => ({ ...previous, ...values }));
       }
     }
     resolveUri(files, file, {
       signal,
-      onProgress: fraction => update({ fraction }),
+      onProgress: fraction => updateSource({ fraction }),
     }).then(
-      uri => update({ uri }),
-      (error: unknown) => update({ error }),
+      uri => updateSource({ uri }),
+      (error: unknown) => updateSource({ error }),
     );
     return () => controller.abort();
   }, [files, file]);

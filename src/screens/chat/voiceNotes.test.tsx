@@ -8,7 +8,7 @@ import {
 import { pressButton } from '../../../test/actions';
 import { addConversation, addMessage } from '../../../test/api/handlers/chat';
 import {
-  buildMedia,
+  buildVoiceMedia,
   completeUploads,
   findStatus,
   getSentMessages,
@@ -141,7 +141,7 @@ describe('playback', () => {
     for (let index = 0; index < count; index++) {
       addMessage(conversation, {
         kind: 'voice',
-        media: buildMedia(),
+        media: buildVoiceMedia(),
         durationSec: 40,
       });
     }

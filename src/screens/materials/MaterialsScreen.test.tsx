@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addCourse } from '../../../test/api/handlers/courses';
 import {
   addMaterial,
@@ -6,11 +7,7 @@ import {
   SHARE_URL,
 } from '../../../test/api/handlers/materials';
 import { apiServer } from '../../../test/api/server';
-import {
-  chooseMenuAction,
-  pressButton,
-  renderMaterialsTab,
-} from '../../../test/materials';
+import { chooseMenuAction, renderMaterialsTab } from '../../../test/materials';
 
 const VIDEO = { fileName: 'dars.mp4', contentType: 'video/mp4' };
 const SPREADSHEET = { fileName: 'baholar.csv', contentType: 'text/csv' };
@@ -22,7 +19,7 @@ beforeEach(() => {
 
 async function openMaterial() {
   const session = await renderMaterialsTab(courseId);
-  await pressButton(session, /^Algebra darsligi/);
+  await pressButton(/^Algebra darsligi/);
   return session;
 }
 
@@ -41,7 +38,7 @@ it('blocks adding while offline', async () => {
   await screen.findByText('Hali materiallar yoʻq');
   await act(async () => session.device.connectivity.setConnected(false));
 
-  await pressButton(session, 'Material qoʻshish');
+  await pressButton('Material qoʻshish');
 
   expect(screen.getByRole('status')).toHaveTextContent('Siz oflaynsiz');
 });
@@ -59,10 +56,10 @@ it('filters a long list by title', async () => {
 it('renames a material', async () => {
   addMaterial(courseId);
   const session = await renderMaterialsTab(courseId);
-  await chooseMenuAction(session, 'Nomini oʻzgartirish');
+  await chooseMenuAction('Nomini oʻzgartirish');
 
   await session.user.paste(await screen.findByLabelText('Nomi'), ' Yangi nom ');
-  await pressButton(session, 'Saqlash');
+  await pressButton('Saqlash');
 
   expect(
     await screen.findByRole('button', { name: 'Amallar: Yangi nom' }),
@@ -73,10 +70,10 @@ it('keeps the typed name and shows the cause when renaming fails', async () => {
   addMaterial(courseId);
   apiServer.fail('put', '/materials/{id}');
   const session = await renderMaterialsTab(courseId);
-  await chooseMenuAction(session, 'Nomini oʻzgartirish');
+  await chooseMenuAction('Nomini oʻzgartirish');
 
   await session.user.paste(await screen.findByLabelText('Nomi'), 'Yangi nom');
-  await pressButton(session, 'Saqlash');
+  await pressButton('Saqlash');
 
   expect(await screen.findByText(/Serverda xatolik/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Nomi')).toHaveDisplayValue('Yangi nom');
@@ -84,11 +81,11 @@ it('keeps the typed name and shows the cause when renaming fails', async () => {
 
 it('deletes a material after confirmation', async () => {
   addMaterial(courseId);
-  const session = await renderMaterialsTab(courseId);
-  await chooseMenuAction(session, 'Oʻchirish');
+  await renderMaterialsTab(courseId);
+  await chooseMenuAction('Oʻchirish');
   await screen.findByText('Material oʻchirilsinmi?');
 
-  await pressButton(session, 'Oʻchirish');
+  await pressButton('Oʻchirish');
 
   expect(await screen.findByText('Hali materiallar yoʻq')).toBeVisible();
 });
@@ -97,7 +94,7 @@ it('shares an uploaded video by its signed link', async () => {
   addMaterial(courseId, VIDEO);
   const session = await renderMaterialsTab(courseId);
 
-  await chooseMenuAction(session, /^Ulashish/);
+  await chooseMenuAction(/^Ulashish/);
 
   await waitFor(() =>
     expect(session.device.sharing.shareText).toHaveBeenCalledWith(
@@ -145,7 +142,7 @@ it('says when no installed app opens a file', async () => {
     new Error('No app.'),
   );
 
-  await pressButton(session, /^Algebra darsligi/);
+  await pressButton(/^Algebra darsligi/);
 
   expect(await screen.findByText(/ochadigan ilova yoʻq/)).toBeVisible();
 });

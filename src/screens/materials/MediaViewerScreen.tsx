@@ -33,7 +33,7 @@ export function MediaViewerScreen({
   });
 
   // A video may have 2 GB, so it is shared by its link.
-  function share(): void {
+  function shareMedia(): void {
     if (material && getMediaKind(file.contentType) === 'video') {
       shareLinkMutation.mutate(material);
     } else {
@@ -55,7 +55,7 @@ export function MediaViewerScreen({
               isDisabled={
                 shareLinkMutation.isPending || shareFileMutation.isPending
               }
-              onPress={share}
+              onPress={shareMedia}
             />
           }
         />

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addCourse } from '../../../test/api/handlers/courses';
 import {
   addMaterial,
@@ -9,7 +10,6 @@ import { apiServer } from '../../../test/api/server';
 import {
   chooseMenuAction,
   openMaterialsTab,
-  pressButton,
   renderMaterialsTab,
 } from '../../../test/materials';
 import { restartApp } from '../../../test/renderApp';
@@ -23,7 +23,7 @@ beforeEach(() => {
 
 async function saveMaterial() {
   const session = await renderMaterialsTab(material.courseId);
-  await chooseMenuAction(session, 'Oflayn saqlash');
+  await chooseMenuAction('Oflayn saqlash');
   await screen.findByLabelText('Oflayn saqlangan');
   return session;
 }
@@ -39,10 +39,10 @@ it('downloads through a newly signed URL', async () => {
 it('opens a saved material after a restart without the server', async () => {
   const { device } = await saveMaterial();
   apiServer.disconnect();
-  const session = await restartApp(device);
+  await restartApp(device);
   await openMaterialsTab(material.courseId);
 
-  await pressButton(session, /^Algebra darsligi/);
+  await pressButton(/^Algebra darsligi/);
 
   expect((await screen.findByTestId('native-pdf')).props.uri).toMatch(/^file:/);
 });
@@ -52,7 +52,7 @@ it('says that a material was not saved when it is opened offline', async () => {
   await screen.findByText(material.title);
   await act(async () => session.device.connectivity.setConnected(false));
 
-  await pressButton(session, /^Algebra darsligi/);
+  await pressButton(/^Algebra darsligi/);
 
   expect(await screen.findByText('Fayl oflayn saqlanmagan')).toBeVisible();
 });
@@ -60,7 +60,7 @@ it('says that a material was not saved when it is opened offline', async () => {
 it('frees the space when the copy is removed', async () => {
   const session = await saveMaterial();
 
-  await chooseMenuAction(session, 'Oflayn nusxani oʻchirish');
+  await chooseMenuAction('Oflayn nusxani oʻchirish');
 
   await waitFor(() => expect(session.device.files.sizesByKey.size).toBe(0));
 });
@@ -69,8 +69,8 @@ it('keeps a file that a saved lesson also lists', async () => {
   const session = await saveMaterial();
   await act(async () => saveOfflineMaterials('lesson:1', [material]));
 
-  await chooseMenuAction(session, 'Oflayn nusxani oʻchirish');
-  await pressButton(session, /^Amallar: /);
+  await chooseMenuAction('Oflayn nusxani oʻchirish');
+  await pressButton(/^Amallar: /);
 
   await screen.findByText('Nomini oʻzgartirish');
   expect(session.device.files.sizesByKey.size).toBe(1);
@@ -107,7 +107,7 @@ it("says when the phone's storage is full", async () => {
     new Error('write failed: ENOSPC (No space left on device)'),
   );
 
-  await chooseMenuAction(session, 'Oflayn saqlash');
+  await chooseMenuAction('Oflayn saqlash');
 
   expect(await screen.findByText(/Telefonda joy yetarli emas/)).toBeVisible();
 });
@@ -116,7 +116,7 @@ it('repeats a failed download when the connection returns', async () => {
   const session = await renderMaterialsTab(material.courseId);
   const { connectivity, files } = session.device;
   files.download.mockRejectedValueOnce(new Error('The connection was reset.'));
-  await chooseMenuAction(session, 'Oflayn saqlash');
+  await chooseMenuAction('Oflayn saqlash');
   await screen.findByText(/^Oflayn saqlanmadi/);
 
   await act(async () => connectivity.setConnected(false));

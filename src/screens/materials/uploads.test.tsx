@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { addCourse } from '../../../test/api/handlers/courses';
 import { acceptChunks } from '../../../test/api/handlers/materials';
 import { apiServer } from '../../../test/api/server';
@@ -10,7 +11,6 @@ import {
 import {
   addTextbooks,
   openMaterialsTab,
-  pressButton,
   renderMaterialsTab,
 } from '../../../test/materials';
 import { renderApp, restartApp } from '../../../test/renderApp';
@@ -101,10 +101,10 @@ it('retries a failed upload from the last stored byte after a restart', async ()
   await addTextbooks(firstSession, BOOK);
   await screen.findByText(/^Yuklanmadi/);
   acceptChunks(device);
-  const session = await restartApp(device);
+  await restartApp(device);
   await openMaterialsTab(courseId);
 
-  await pressButton(session, 'Qayta urinish');
+  await pressButton('Qayta urinish');
 
   await findBookMaterial();
   expect(device.files.uploadChunk.mock.lastCall?.[0].start).toBe(4321);
@@ -113,8 +113,8 @@ it('retries a failed upload from the last stored byte after a restart', async ()
 it('discards a cancelled upload on the device and the server', async () => {
   const session = await startStalledUpload();
 
-  await pressButton(session, 'Yuklashni bekor qilish: Геометрия');
-  await pressButton(session, 'Yuklashni bekor qilish');
+  await pressButton('Yuklashni bekor qilish: Геометрия');
+  await pressButton('Yuklashni bekor qilish');
 
   await waitFor(() =>
     expect(apiServer.getRequestBodies('delete', '/uploads/{id}')).toHaveLength(

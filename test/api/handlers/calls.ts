@@ -14,7 +14,7 @@ const STATUS_EVENTS = {
 
 let currentCall: Call | null = null;
 
-export function buildCall(values: Partial<Call> = {}): Call {
+function buildCall(values: Partial<Call> = {}): Call {
   return {
     id: crypto.randomUUID(),
     roomName: 'call',

@@ -35,7 +35,7 @@ export function QuestionForm({
   const error = findQuestionError(question, level);
   const problem = error ?? question.importWarning;
   const { options } = question;
-  const change = (changes: Partial<QuestionContent>): void =>
+  const applyChanges = (changes: Partial<QuestionContent>): void =>
     store.getState().changeQuestion(question.key, changes);
 
   return (
@@ -56,7 +56,7 @@ export function QuestionForm({
         aria-label={t('tests.question.text')}
         placeholder={t('tests.question.text')}
         value={question.text}
-        onChangeText={text => change({ text })}
+        onChangeText={text => applyChanges({ text })}
         style={styles.text}
       />
       {options.map((option, optionIndex) => (
@@ -67,15 +67,17 @@ export function QuestionForm({
           isMulti={question.multi}
           isRemovable={options.length > MIN_OPTION_COUNT}
           onChangeText={text =>
-            change({
+            applyChanges({
               options: options.map((other, otherIndex) =>
                 otherIndex === optionIndex ? { ...other, text } : other,
               ),
             })
           }
-          onMark={() => change({ options: markOption(question, optionIndex) })}
+          onMark={() =>
+            applyChanges({ options: markOption(question, optionIndex) })
+          }
           onRemove={() =>
-            change({
+            applyChanges({
               options: options.filter(
                 (_, otherIndex) => otherIndex !== optionIndex,
               ),
@@ -90,7 +92,9 @@ export function QuestionForm({
           isCompact
           label={t('tests.option.add')}
           onPress={() =>
-            change({ options: [...options, { text: '', isCorrect: false }] })
+            applyChanges({
+              options: [...options, { text: '', isCorrect: false }],
+            })
           }
           style={styles.addOption}
         />
@@ -100,7 +104,7 @@ export function QuestionForm({
         <SwitchRow
           label={t('tests.question.multi')}
           value={question.multi}
-          onChange={multi => change(setMulti(question, multi))}
+          onChange={multi => applyChanges(setMulti(question, multi))}
         />
         <View style={styles.points}>
           <AppText weight="medium" aria-hidden>
@@ -111,7 +115,7 @@ export function QuestionForm({
             value={question.points}
             min={1}
             isInvalid={error === 'invalid_points'}
-            onChange={points => change({ points })}
+            onChange={points => applyChanges({ points })}
           />
         </View>
       </View>
