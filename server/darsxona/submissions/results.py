@@ -1,10 +1,10 @@
 """What a teacher reads of a test's submissions."""
 
-from collections import Counter
+from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, and_, exists, func, select
+from sqlalchemy import RowMapping, and_, exists, func, select, true
 
 from darsxona.api.pagination import PageQuery, fetch_page
 from darsxona.course_tests.access import get_teacher_test
@@ -26,7 +26,7 @@ from darsxona.submissions.schemas import (
     SubmissionResponse,
     SubmissionScore,
 )
-from darsxona.submissions.scoring import Answers, is_selection_correct
+from darsxona.submissions.scoring import is_selection_correct
 
 IS_ACTIVE = Enrollment.state == EnrollmentState.ACTIVE
 SCORE_COLUMNS = [Submission.__table__.columns[name] for name in SubmissionScore.model_fields]
@@ -124,12 +124,12 @@ def get_results(teacher_id: UUID, test_id: UUID) -> CourseTestResults:
     )
 
 
-def compute_question_stats(question: RowMapping, all_answers: list[Answers]) -> QuestionStats:
-    question_id = str(question["id"])
-    selection_counts = Counter(tuple(answers.get(question_id, ())) for answers in all_answers)
+def compute_question_stats(
+    question: RowMapping, selection_counts: list[tuple[list[int], int]]
+) -> QuestionStats:
     correct_count = 0
     pick_counts = [0] * len(question["options"])
-    for selected, count in selection_counts.items():
+    for selected, count in selection_counts:
         if is_selection_correct(selected, question["correct"]):
             correct_count += count
         for index in selected:
@@ -141,15 +141,28 @@ def compute_question_stats(question: RowMapping, all_answers: list[Answers]) -> 
 
 def get_question_stats(teacher_id: UUID, test_id: UUID) -> QuestionStatsResponse:
     course_id = get_teacher_test(teacher_id, test_id).course_id
-    statement = (
+    submissions = (
         select(Submission.answers)
         .join(Enrollment, Enrollment.student_id == Submission.student_id)
         .where(Submission.test_id == test_id, Enrollment.course_id == course_id, IS_ACTIVE)
+        .cte()
     )
-    all_answers = list(db.session.scalars(statement))
+    answer = func.jsonb_each(submissions.c.answers).table_valued("key", "value").lateral()
+    # One statement, so that a new submission cannot be in one count and missing from the other.
+    submission_count = select(func.count()).select_from(submissions).correlate(None)
+    rows = db.session.execute(
+        select(answer.c.key, answer.c.value, func.count(), submission_count.scalar_subquery())
+        .select_from(submissions)
+        .outerjoin(answer, true())
+        .group_by(answer.c.key, answer.c.value)
+    ).all()
+    selection_counts = defaultdict(list)
+    for question_id, selected, count, _ in rows:
+        selection_counts[question_id].append((selected, count))
     return QuestionStatsResponse(
-        submission_count=len(all_answers),
+        submission_count=rows[0][-1] if rows else 0,
         items=[
-            compute_question_stats(question, all_answers) for question in list_questions(test_id)
+            compute_question_stats(question, selection_counts[str(question["id"])])
+            for question in list_questions(test_id)
         ],
     )
