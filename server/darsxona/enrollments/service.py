@@ -88,7 +88,7 @@ def list_enrollments(teacher_id: UUID, course_id: UUID, query: EnrollmentQuery) 
     if query.state:
         statement = statement.where(Enrollment.state == query.state)
     rows, next_cursor = fetch_page(statement, [Student.full_name, Student.id], query)
-    items = [
+    items = (
         {
             "course_id": course_id,
             "student_id": student_id,
@@ -97,5 +97,5 @@ def list_enrollments(teacher_id: UUID, course_id: UUID, query: EnrollmentQuery) 
             "joined_at": joined_at,
         }
         for student_id, name, avatar_media_id, state, joined_at, *_ in rows
-    ]
+    )
     return EnrollmentPage.model_validate({"items": items, "next_cursor": next_cursor})

@@ -49,11 +49,11 @@ STUDENT_TOTALS = (
 )
 
 
-def compute_rating(course_id: UUID) -> RatingResponse:
+def rank_students(course_id: UUID) -> list[dict[str, Any]]:
+    """Return the fields of a `RatingRow` for each active student, by rank."""
     rows = db.session.execute(STUDENT_TOTALS, {"course_id": course_id}).all()
-    totals = [row[0] for row in rows]
-    ranks = compute_ranks(totals)
-    items = [
+    ranks = compute_ranks(row[0] for row in rows)
+    return [
         {
             "student": {"id": student_id, "full_name": full_name, "avatar_media_id": avatar_id},
             "total_points": total_points,
@@ -62,9 +62,12 @@ def compute_rating(course_id: UUID) -> RatingResponse:
         }
         for total_points, average_grade, student_id, full_name, avatar_id in rows
     ]
-    return RatingResponse.model_validate(
-        {"items": items, "distribution": compute_distribution(totals)}
-    )
+
+
+def compute_rating(course_id: UUID) -> RatingResponse:
+    items = rank_students(course_id)
+    distribution = compute_distribution([item["total_points"] for item in items])
+    return RatingResponse.model_validate({"items": items, "distribution": distribution})
 
 
 def get_rating(teacher_id: UUID, course_id: UUID) -> RatingResponse:
@@ -84,8 +87,8 @@ def list_rated_tests(course_id: UUID) -> Sequence[Row[*tuple[Any, ...]]]:
 def get_student_results(
     teacher_id: UUID, course_id: UUID, student_id: UUID
 ) -> StudentResultsResponse:
-    rating_rows = get_rating(teacher_id, course_id).items
-    rating_row = next((row for row in rating_rows if row.student.id == student_id), None)
+    rating_rows = rank_students(get_teacher_course(teacher_id, course_id).id)
+    rating_row = next((row for row in rating_rows if row["student"]["id"] == student_id), None)
     if rating_row is None:
         raise NotFoundError("Student", student_id)
     statement = (
@@ -104,5 +107,5 @@ def get_student_results(
         for test_id, title, max_score in list_rated_tests(course_id)
     ]
     return StudentResultsResponse.model_validate(
-        {**dict(rating_row), "student_count": len(rating_rows), "items": items}
+        {**rating_row, "student_count": len(rating_rows), "items": items}
     )
