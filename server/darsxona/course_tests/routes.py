@@ -67,5 +67,5 @@ def close_test(path: IdPath) -> CourseTestResponse:
 
 @blueprint.post("/tests/<uuid:id>/duplicate", responses={201: CourseTestResponse})
 def duplicate_test(path: IdPath, query: CourseTestDuplicateQuery) -> tuple[CourseTestResponse, int]:
-    """Copy a test into a new draft. `copyId` makes a retry idempotent."""
+    """Copy a test into a new draft, in `courseId` if given. `copyId` makes a retry idempotent."""
     return service.duplicate_test(get_account().id, path.id, query), 201

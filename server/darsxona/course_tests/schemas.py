@@ -98,6 +98,7 @@ class CourseTestCreateRequest(CourseTestRequest):
 
 class CourseTestDuplicateQuery(QuerySchema):
     copy_id: ClientId
+    course_id: UUID | None = None
     title: Title | None = None
 
 

@@ -120,6 +120,7 @@ def duplicate_test(
     teacher_id: UUID, test_id: UUID, query: CourseTestDuplicateQuery
 ) -> CourseTestResponse:
     source = get_teacher_test(teacher_id, test_id, lock=True)
-    insert_draft(query.copy_id, source.course_id, query.title or source.title, source)
+    course = get_teacher_course(teacher_id, query.course_id or source.course_id)
+    insert_draft(query.copy_id, course.id, query.title or source.title, source)
     db.session.commit()
     return get_test(teacher_id, query.copy_id)

@@ -55,6 +55,7 @@ ID_FIELDS = [
     IdField("POST /invite-templates", ("body", "id"), "template"),
     IdField("POST /courses/$course/tests", ("body", "id"), "draft_test"),
     IdField("POST /tests/$open_test/duplicate", ("query", "copyId"), "draft_test"),
+    IdField("POST /tests/$open_test/duplicate", ("query", "courseId"), "course"),
     IdField("POST /support-tickets", ("body", "id"), "ticket"),
     IdField("POST /conversations", ("body", "studentId"), "student"),
     IdField("POST /conversations", ("body", "courseId"), "course"),

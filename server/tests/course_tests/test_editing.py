@@ -181,6 +181,14 @@ def test_duplicate_is_an_unlocked_draft_without_submissions(teacher_client, cour
     assert (copy["status"], copy["isLocked"], copy["submissionCount"]) == ("draft", False, 0)
 
 
+def test_duplicate_is_created_in_the_requested_course(teacher_client, course, locked_test):
+    course_id = str(create_course(course.teacher).id)
+
+    copy = teacher_client.post(f"/tests/{locked_test.id}/duplicate?courseId={course_id}").json
+
+    assert copy["courseId"] == course_id
+
+
 def test_retried_duplication_adds_one_copy(teacher_client, course, locked_test):
     url = f"/tests/{locked_test.id}/duplicate?copyId={uuid4()}&title=Nusxa"
     teacher_client.post(url)

@@ -42,9 +42,9 @@ export function ActionSheet({
       onHidden={runChosenAction}
     >
       <View style={styles.actions}>
-        {actions.map(action => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             icon={action.icon}
             title={action.label}
             subtitle={action.description}

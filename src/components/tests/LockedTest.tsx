@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CourseTest } from '../../hooks/queries/tests';
 import { spacing } from '../../theme';
+import { ActionSheet } from '../ActionSheet';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { StackHeader } from '../Header';
@@ -14,6 +15,7 @@ import { formatQuestionKind, formatTestStatus } from './labels';
 import { QuestionCard } from './QuestionCard';
 import { ScheduleTiles } from './ScheduleTiles';
 import { useTestActions } from './useTestActions';
+import { useTestDuplication } from './useTestDuplication';
 
 export interface LockedTestProps {
   test: CourseTest;
@@ -22,7 +24,8 @@ export interface LockedTestProps {
 /** What the editor shows once a student has started the test. */
 export function LockedTest({ test }: LockedTestProps): ReactElement {
   const { t } = useTranslation();
-  const actions = useTestActions(test);
+  const duplication = useTestDuplication(test);
+  const actions = useTestActions(test, duplication);
   return (
     <Screen
       header={
@@ -61,6 +64,7 @@ export function LockedTest({ test }: LockedTestProps): ReactElement {
           </>
         }
       />
+      <ActionSheet {...duplication.courseSheet} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { requireOnline } from '../../services/requireOnline';
 import { ActionSheet } from '../ActionSheet';
 import { IconButton } from '../IconButton';
 import { useTestActions } from './useTestActions';
+import { useTestDuplication } from './useTestDuplication';
 
 export interface TestMenuProps {
   test: TestSummary;
@@ -19,7 +20,8 @@ export interface TestMenuProps {
 export function TestMenu({ test, isInEditor }: TestMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const actions = useTestActions(test);
+  const duplication = useTestDuplication(test);
+  const actions = useTestActions(test, duplication);
   const [isOpen, setIsOpen] = useState(false);
   const openEditor = (): void =>
     navigation.navigate('TestEditor', {
@@ -47,6 +49,7 @@ export function TestMenu({ test, isInEditor }: TestMenuProps): ReactElement {
         actions={isInEditor ? actions : [editorAction, ...actions]}
         onClose={() => setIsOpen(false)}
       />
+      <ActionSheet {...duplication.courseSheet} />
     </>
   );
 }

@@ -4,11 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/DeviceContext';
 import {
   useCloseTestMutation,
   useDeleteTestMutation,
-  useDuplicateTestMutation,
   usePublishTestMutation,
   type TestSummary,
 } from '../../hooks/queries/tests';
@@ -16,42 +14,23 @@ import { requireOnline } from '../../services/requireOnline';
 import { requestConfirmation } from '../../store/confirmation';
 import { showToast } from '../../store/toast';
 import type { SheetAction } from '../ActionSheet';
-import { formatCopyTitle } from './labels';
+import type { TestDuplication } from './useTestDuplication';
 
 export interface TestAction extends SheetAction {
   isPending: boolean;
 }
 
 /** Returns the actions that the state of `test` allows, starting with Duplicate. */
-export function useTestActions(test: TestSummary): TestAction[] {
+export function useTestActions(
+  test: TestSummary,
+  duplication: TestDuplication,
+): TestAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { generateId } = useDevice();
-  const duplicateMutation = useDuplicateTestMutation();
   const closeMutation = useCloseTestMutation();
   const publishMutation = usePublishTestMutation();
   const deleteMutation = useDeleteTestMutation();
   const { id, courseId } = test;
-
-  function duplicateTest(): void {
-    const failedCopyId =
-      duplicateMutation.isError && duplicateMutation.variables.copyId;
-    duplicateMutation.mutate(
-      {
-        id,
-        copyId: failedCopyId || generateId(),
-        title: formatCopyTitle(test.title),
-      },
-      {
-        onSuccess: copy => {
-          navigation.dispatch(
-            StackActions.push('TestEditor', { courseId, testId: copy.id }),
-          );
-          showToast(t('tests.duplicate.done'));
-        },
-      },
-    );
-  }
 
   async function confirmClosing(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -98,8 +77,8 @@ export function useTestActions(test: TestSummary): TestAction[] {
     {
       icon: Copy,
       label: t('tests.duplicate.action'),
-      onPress: requireOnline(duplicateTest),
-      isPending: duplicateMutation.isPending,
+      onPress: requireOnline(duplication.startDuplication),
+      isPending: duplication.isPending,
     },
     (test.phase === 'open' || test.phase === 'scheduled') && {
       icon: Lock,

@@ -130,7 +130,7 @@ export function useCloseTestMutation(): UseMutationResult<
 export function useDuplicateTestMutation(): UseMutationResult<
   CourseTest,
   Error,
-  { id: string; copyId: string; title: string }
+  { id: string; copyId: string; courseId: string; title: string }
 > {
   return useMutation({
     mutationFn: ({ id, ...query }) =>

@@ -52,6 +52,20 @@ describe('Tests tab', () => {
     expect(await screen.findByText('Hali testlar yoʻq')).toBeVisible();
   });
 
+  it('duplicates a test into the chosen course under the same title', async () => {
+    const { id: courseId } = addCourse({ title: 'Algebra, 9-B' });
+    await openTests({});
+    await pressButton(/Kvadrat/);
+    await pressButton('Test amallari');
+
+    await pressButton('Nusxa olish');
+    await pressButton('Algebra, 9-B');
+    await screen.findByText('Qoralama «Algebra, 9-B» kursiga qoʻshildi');
+    await openScreen('CourseDetail', { courseId, tab: 'Tests' });
+
+    expect(await screen.findByText('Kvadrat tenglamalar')).toBeVisible();
+  });
+
   it('blocks test creation while offline', async () => {
     const { device } = await openTests();
     await screen.findByText('Hali testlar yoʻq');

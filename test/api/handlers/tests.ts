@@ -88,9 +88,13 @@ export function registerHandlers() {
     } as const),
   );
   apiServer.handle('post', '/tests/{id}/duplicate', ({ path, query }) => {
-    const { courseId, questions } = findTest(path.id);
+    const { questions } = findTest(path.id);
     return addTest(
-      { courseId, id: query.get('copyId')!, title: query.get('title')! },
+      {
+        courseId: query.get('courseId')!,
+        id: query.get('copyId')!,
+        title: query.get('title')!,
+      },
       questions,
     );
   });
