@@ -115,11 +115,34 @@ it('shows the share correct and the picks of each question', async () => {
 it('loads the results after Retry', async () => {
   apiServer.fail('get', '/tests/{id}/results', { once: true });
   const { user } = await renderApp();
-  await openScreen('TestResults', { testId: addResults().test.id });
+  await openScreen('TestResults', {
+    testId: addResults({ studentCount: 1 }).test.id,
+  });
 
   await user.press(
     await screen.findByRole('button', { name: 'Qayta urinish' }),
   );
 
   expect(await screen.findByText('Topshirilgan ishlar yoʻq')).toBeOnTheScreen();
+});
+
+it('filters the submissions of a large course by name', async () => {
+  const results = addResults({ studentCount: 300 });
+  addSubmission(results, 'Aziza Rahimova');
+  addSubmission(results, 'Jasur Toshmatov');
+  const { user } = await openResults(results);
+
+  await user.type(screen.getByLabelText('Oʻquvchini qidirish'), 'tosh');
+
+  expect(screen.getByRole('button', { name: /Aziza|Jasur/ })).toHaveTextContent(
+    /Jasur/,
+  );
+});
+
+it('offers to invite students when the course has none', async () => {
+  await openResults(addResults({ studentCount: 0 }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Taklif qilish' }),
+  ).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import { StackHeader } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { StudentSearchField } from '../../components/students/StudentSearch';
 import { formatPhaseChange } from '../../components/tests/labels';
 import { TestMenu } from '../../components/tests/TestMenu';
 import { useTestResultsQuery } from '../../hooks/queries/submissions';
@@ -34,6 +35,7 @@ export function TestResultsScreen({
   const { t } = useTranslation();
   const query = useTestResultsQuery(testId);
   const [section, setSection] = useState<Section>('submissions');
+  const [searchText, setSearchText] = useState('');
 
   const test = query.data?.test;
   const pendingSubmissions =
@@ -82,31 +84,41 @@ export function TestResultsScreen({
         {results => (
           <SectionList
             results={results}
+            searchText={searchText}
             header={
               <>
-                <StatTiles
-                  stats={[
-                    {
-                      label: t('grading.results.submitted'),
-                      value: results.test.submissionCount,
-                      total: results.studentCount,
-                    },
-                    {
-                      label: t('grading.results.averageScore'),
-                      value: results.averageScore,
-                    },
-                    {
-                      label: t('grading.results.pending'),
-                      value: pendingSubmissions.length,
-                    },
-                  ]}
-                />
+                {(searchText === '' || section === 'questions') && (
+                  <StatTiles
+                    stats={[
+                      {
+                        label: t('grading.results.submitted'),
+                        value: results.test.submissionCount,
+                        total: results.studentCount,
+                      },
+                      {
+                        label: t('grading.results.averageScore'),
+                        value: results.averageScore,
+                      },
+                      {
+                        label: t('grading.results.pending'),
+                        value: pendingSubmissions.length,
+                      },
+                    ]}
+                  />
+                )}
                 <SegmentedControl<Section>
                   label={t('grading.results.title')}
                   options={sectionOptions}
                   value={section}
                   onChange={setSection}
                 />
+                {section !== 'questions' && (
+                  <StudentSearchField
+                    studentCount={results.studentCount}
+                    value={searchText}
+                    onChangeText={setSearchText}
+                  />
+                )}
               </>
             }
           />

@@ -146,3 +146,19 @@ describe('export', () => {
     expect(device.sharing.shareFile).not.toHaveBeenCalled();
   });
 });
+
+it('keeps the rank of a student found by search', async () => {
+  const leaders = Array.from({ length: 40 }, (_, index) =>
+    buildRow(`Aziza ${index}`, 1, 90),
+  );
+  const { user } = await openRating({
+    items: [...leaders, buildRow('Zarina', 41, 5)],
+    distribution: DISTRIBUTION,
+  });
+
+  await user.type(await screen.findByLabelText('Oʻquvchini qidirish'), 'zar');
+
+  expect(screen.getByRole('button', { name: /-oʻrin, / })).toHaveAccessibleName(
+    /^41-oʻrin, Zarina/,
+  );
+});

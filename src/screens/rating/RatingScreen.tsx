@@ -23,12 +23,18 @@ import {
 import { ScreenList } from '../../components/ScreenList';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { SkeletonBlock, SkeletonRows } from '../../components/Skeleton';
+import {
+  NoMatchingStudents,
+  StudentSearchField,
+} from '../../components/students/StudentSearch';
 import { useRatingQuery } from '../../hooks/queries/rating';
 import { useRatingExport } from '../../hooks/rating/useRatingExport';
 import { useLocale } from '../../i18n';
+import { formatPersonName } from '../../i18n/format';
 import type { CourseTabProps } from '../../navigation/types';
 import { requireOnline } from '../../services/requireOnline';
 import { radius, spacing } from '../../theme';
+import { matchesQuery } from '../../utils/text';
 
 export function RatingScreen({
   navigation,
@@ -40,11 +46,19 @@ export function RatingScreen({
   const query = useRatingQuery(courseId);
   const ratingExport = useRatingExport(courseId);
   const [sort, setSort] = useState(INITIAL_SORT);
+  const [searchText, setSearchText] = useState('');
   const rows = useMemo(
     () => sortRating(query.data?.items ?? [], sort, locale),
     [query.data, sort, locale],
   );
-  const segmentCount = rows.length + 1;
+  const matchingRows = useMemo(
+    () =>
+      rows.filter(({ student }) =>
+        matchesQuery(formatPersonName(student), searchText),
+      ),
+    [rows, searchText],
+  );
+  const segmentCount = matchingRows.length + 1;
 
   return (
     <CourseTabFrame
@@ -80,20 +94,25 @@ export function RatingScreen({
               >
                 <Button
                   icon={UserPlus}
-                  label={t('rating.empty.action')}
-                  onPress={() => navigation.navigate('Students', { courseId })}
+                  label={t('students.invite')}
+                  onPress={() => navigation.navigate('Invite', { courseId })}
                 />
               </EmptyState>
             </ScreenScroll>
           ) : (
             <ScreenList
-              data={rows}
+              data={matchingRows}
               keyExtractor={row => row.student.id}
               onRefresh={query.refetch}
               ListHeaderComponentStyle={styles.header}
               ListHeaderComponent={
                 <>
-                  <DistributionChart rating={rating} />
+                  <StudentSearchField
+                    studentCount={rows.length}
+                    value={searchText}
+                    onChangeText={setSearchText}
+                  />
+                  {searchText === '' && <DistributionChart rating={rating} />}
                   <CardSegment index={0} count={segmentCount}>
                     <RatingTableHeader
                       sort={sort}
@@ -104,6 +123,7 @@ export function RatingScreen({
                   </CardSegment>
                 </>
               }
+              ListEmptyComponent={<NoMatchingStudents />}
               renderItem={({ item, index }) => (
                 <CardSegment index={index + 1} count={segmentCount}>
                   <RatingTableRow
