@@ -36,13 +36,18 @@ export function StackHeader({
         <AppText
           variant={leading ? 'rowTitle' : 'header'}
           role="heading"
-          numberOfLines={leading ? 1 : 2}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.2}
         >
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={leading ? 1 : 2}
+            maxFontSizeMultiplier={1.2}
+          >
             {subtitle}
           </AppText>
         ) : (

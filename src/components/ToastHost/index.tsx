@@ -10,8 +10,9 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 const DURATIONS_MS = { success: 2200, error: 4500 };
+const HEADER_CLEARANCE = 64;
 
-/** Presents the messages of `showToast` at the top, where the keyboard cannot cover them. */
+/** Presents the messages of `showToast` below the header, where the keyboard cannot cover them. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,7 +37,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <Animated.View
       entering={FadeInUp.duration(180)}
-      style={[styles.host, { top: insets.top + spacing.sm }]}
+      style={[styles.host, { top: insets.top + HEADER_CLEARANCE }]}
     >
       <View
         accessible

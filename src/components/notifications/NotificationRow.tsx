@@ -40,7 +40,7 @@ export function NotificationRow({
           <AppText
             variant="rowTitle"
             weight={read ? 'medium' : 'bold'}
-            numberOfLines={type === 'system' ? undefined : 2}
+            numberOfLines={type === 'system' ? undefined : 4}
             style={styles.text}
           >
             {title}

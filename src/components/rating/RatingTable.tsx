@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { RatingRow } from '../../hooks/queries/rating';
 import { formatNumber, formatPersonName } from '../../i18n/format';
 import { createStyles, radius, sizes, spacing } from '../../theme';
@@ -19,6 +19,9 @@ const COLUMNS: RatingColumn[] = [
 ];
 // The numeric columns have fixed widths.
 const MAX_FONT_SCALE = 1.3;
+const MAX_HEADER_FONT_SCALE = 1.15;
+// With less width for the name, the points and the grade wrap below it.
+const MIN_NAME_WIDTH = 112;
 const LAST_MEDAL_RANK = 3;
 
 export interface RatingTableHeaderProps {
@@ -61,7 +64,7 @@ export function RatingTableHeader({
               weight={isSorted ? 'bold' : 'regular'}
               color={isSorted ? 'text' : 'textSecondary'}
               align={isNumeric ? 'right' : 'left'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.headerText}
             >
               {title}
@@ -91,6 +94,7 @@ export function RatingTableRow({
 }: RatingTableRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const name = formatPersonName(row.student);
   const points = formatNumber(row.totalPoints);
   const grade =
@@ -128,29 +132,33 @@ export function RatingTableRow({
           </AppText>
         </View>
       </View>
-      <AppText
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.student}
-      >
-        {name}
-      </AppText>
-      <AppText
-        weight="bold"
-        align="right"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.totalPoints, styles.number]}
-      >
-        {points}
-      </AppText>
-      <AppText
-        color="textSecondary"
-        align="right"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.averageGrade, styles.number]}
-      >
-        {grade ?? '–'}
-      </AppText>
+      <View style={styles.cells}>
+        <AppText
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+        >
+          {name}
+        </AppText>
+        <View style={styles.numbers}>
+          <AppText
+            weight="bold"
+            align="right"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[styles.totalPoints, styles.number]}
+          >
+            {points}
+          </AppText>
+          <AppText
+            color="textSecondary"
+            align="right"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[styles.averageGrade, styles.number]}
+          >
+            {grade ?? '–'}
+          </AppText>
+        </View>
+      </View>
     </Touchable>
   );
 }
@@ -174,6 +182,15 @@ const useStyles = createStyles(colors => ({
   headerText: { flexShrink: 1 },
   rank: { width: 52 },
   student: { flex: 1 },
+  cells: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+  numbers: { flexDirection: 'row' },
   totalPoints: { minWidth: 52 },
   averageGrade: { width: 80, paddingLeft: 6 },
   number: { fontVariant: ['tabular-nums'] },
