@@ -21,7 +21,7 @@ from darsxona.chat.schemas import (
     MessageSendRequest,
 )
 from darsxona.clock import get_current_time
-from darsxona.errors import ConflictError
+from darsxona.errors import ApiError, ConflictError
 from darsxona.extensions import db
 from darsxona.media.access import get_owned_media
 from darsxona.media.models import Media, MediaKind
@@ -87,21 +87,14 @@ def commit_message(conversation: Conversation, message: Message) -> MessageRespo
     return response
 
 
-def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
-    """Commit and deliver a message. A repeated `body.id` returns the stored message."""
-    conversation = get_own_conversation(account.id, body.conversation_id, lock=True)
-    stored_message = db.session.scalar(
-        STORED_MESSAGE_LOOKUP,
-        {"message": body.id, "conversation": conversation.id, "sender": account.id},
-    )
-    if stored_message:
-        return MessageResponse.model_validate(stored_message)
-
+def append_sent_message(
+    account: Account, conversation: Conversation, body: MessageSendRequest
+) -> Message:
     require_active_enrollment(conversation)
     if body.media_id:
         media_kind = MediaKind.AUDIO if body.kind == "voice" else None
         get_owned_media(account.id, body.media_id, media_kind)
-    message = append_message(
+    return append_message(
         conversation,
         body.id,
         sender_id=account.id,
@@ -111,6 +104,22 @@ def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
         duration_sec=body.duration_sec,
         waveform=body.waveform,
     )
+
+
+def send_message(account: Account, body: MessageSendRequest) -> MessageResponse:
+    """Commit and deliver a message. A repeated `body.id` returns the stored message."""
+    conversation = get_own_conversation(account.id, body.conversation_id, lock=True)
+    try:
+        message = append_sent_message(account, conversation, body)
+    except ApiError:
+        # A retry always fails above, so a first attempt saves this query.
+        stored_message = db.session.scalar(
+            STORED_MESSAGE_LOOKUP,
+            {"message": body.id, "conversation": conversation.id, "sender": account.id},
+        )
+        if stored_message is None:
+            raise
+        return MessageResponse.model_validate(stored_message)
     return commit_message(conversation, message)
 
 
