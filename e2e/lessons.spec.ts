@@ -208,3 +208,25 @@ test('a save over an edit from another device keeps the chosen parts of both', a
     body: 'Telefondagi matn',
   });
 });
+
+test('a duplicated lesson appears in the plan of the chosen course', async ({
+  page,
+}) => {
+  const teacher = await createTeacher();
+  const course = await createCourse(teacher, 'Algebra, 9-A');
+  await createCourse(teacher, 'Algebra, 9-B');
+  await createLesson(teacher, course, { title: 'Parabola' });
+  await launchApp(page, teacher);
+  await openCourse(page, 'Algebra, 9-A');
+  await findText(page, 'Parabola').click();
+
+  await pressButton(page, 'Dars menyusi');
+  await pressButton(page, 'Boshqa kursga nusxa olish');
+  await pressButton(page, 'Algebra, 9-B');
+  await expect(findText(page, /rejasiga qoʻshildi/)).toBeVisible();
+  await pressButton(page, 'Orqaga');
+  await pressButton(page, 'Orqaga');
+  await openCourse(page, 'Algebra, 9-B');
+
+  await expect(findText(page, 'Parabola')).toBeVisible();
+});

@@ -8,6 +8,7 @@ from darsxona.lessons import service
 from darsxona.lessons.queries import fetch_plan
 from darsxona.lessons.schemas import (
     LessonCreateRequest,
+    LessonDuplicateRequest,
     LessonOrderRequest,
     LessonPage,
     LessonResponse,
@@ -44,6 +45,12 @@ def get_lesson(path: IdPath) -> LessonResponse:
 def update_lesson(path: IdPath, body: LessonUpdateRequest) -> LessonResponse:
     """Save an edit. An outdated `version` gives 409 `lesson_conflict`."""
     return service.update_lesson(get_account().id, path.id, body)
+
+
+@blueprint.post("/lessons/<uuid:id>/duplicate", responses={201: LessonResponse})
+def duplicate_lesson(path: IdPath, body: LessonDuplicateRequest) -> tuple[LessonResponse, int]:
+    """Append an undated copy to the plan of `courseId`. `copyId` makes a retry idempotent."""
+    return service.duplicate_lesson(get_account().id, path.id, body), 201
 
 
 @blueprint.delete("/lessons/<uuid:id>", responses={204: None})

@@ -43,6 +43,11 @@ class LessonCreateRequest(LessonContent):
     id: ClientId
 
 
+class LessonDuplicateRequest(RequestSchema):
+    copy_id: ClientId
+    course_id: UUID
+
+
 class LessonUpdateRequest(LessonContent):
     """`version` is the version that the edit started from. An omitted field keeps its value."""
 

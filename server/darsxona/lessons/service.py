@@ -16,6 +16,7 @@ from darsxona.lessons.queries import fetch_lesson
 from darsxona.lessons.schemas import (
     MAX_LESSON_COUNT,
     LessonCreateRequest,
+    LessonDuplicateRequest,
     LessonOrderRequest,
     LessonResponse,
     LessonUpdateRequest,
@@ -62,18 +63,54 @@ def apply_content(lesson: Lesson, values: dict[str, Any], base_version: int | No
     lesson.updated_at = get_current_time()
 
 
-def create_lesson(teacher_id: UUID, course_id: UUID, body: LessonCreateRequest) -> LessonResponse:
+def append_lesson(
+    teacher_id: UUID, course_id: UUID, lesson_id: UUID, values: dict[str, Any]
+) -> bool:
+    """Append a lesson unless `lesson_id` exists, and return whether it was inserted."""
     get_teacher_course(teacher_id, course_id, lock=True)
     position = len(list_lesson_ids(course_id))
-    values = body.model_dump(exclude={"id"})
-    if not insert_if_absent(Lesson, body.id, course_id=course_id, position=position, **values):
-        apply_content(lock_lesson(teacher_id, body.id), values, base_version=None)
-    elif position >= MAX_LESSON_COUNT:
+    is_inserted = insert_if_absent(
+        Lesson, lesson_id, course_id=course_id, position=position, **values
+    )
+    if is_inserted and position >= MAX_LESSON_COUNT:
         db.session.rollback()
         message = f"A course holds at most {MAX_LESSON_COUNT} lessons."
         raise ConflictError("too_many_lessons", message)
+    return is_inserted
+
+
+def create_lesson(teacher_id: UUID, course_id: UUID, body: LessonCreateRequest) -> LessonResponse:
+    values = body.model_dump(exclude={"id"})
+    if not append_lesson(teacher_id, course_id, body.id, values):
+        apply_content(lock_lesson(teacher_id, body.id), values, base_version=None)
     db.session.commit()
     return get_lesson(teacher_id, body.id)
+
+
+def duplicate_lesson(
+    teacher_id: UUID, lesson_id: UUID, body: LessonDuplicateRequest
+) -> LessonResponse:
+    source = get_lesson(teacher_id, lesson_id)
+    values = {"title": source.title, "topics": source.topics, "body": source.body}
+    if append_lesson(teacher_id, body.course_id, body.copy_id, values):
+        # The shared lock keeps the materials' media from being deleted before the commit.
+        materials = db.session.execute(
+            select(
+                Material.kind,
+                Material.title,
+                Material.link_url,
+                Material.media_id,
+                Material.created_at,
+            )
+            .filter_by(lesson_id=lesson_id)
+            .with_for_update(read=True)
+        )
+        db.session.add_all(
+            Material(course_id=body.course_id, lesson_id=body.copy_id, **material_values)
+            for material_values in materials.mappings()
+        )
+    db.session.commit()
+    return get_lesson(teacher_id, body.copy_id)
 
 
 def update_lesson(teacher_id: UUID, lesson_id: UUID, body: LessonUpdateRequest) -> LessonResponse:

@@ -71,6 +71,7 @@ OPERATIONS = [
     Operation("PUT /courses/$course/lesson-order", OWNER, {"lessonIds": ["$lesson"]}),
     Operation("GET /lessons/$lesson", OWNER),
     Operation("PUT /lessons/$lesson", OWNER, LESSON | {"version": 1}),
+    Operation("POST /lessons/$lesson/duplicate", OWNER, {"courseId": "$course"}),
     Operation("DELETE /lessons/$lesson", OWNER),
     Operation("GET /courses/$course/materials", OWNER),
     Operation("POST /courses/$course/materials", OWNER, {"kind": "file", "mediaId": "$document"}),

@@ -51,6 +51,8 @@ ID_FIELDS = [
     IdField("POST /courses/$course/materials", ("body", "id"), "material"),
     IdField("POST /courses/$course/materials", ("body", "lessonId"), "lesson"),
     IdField("POST /courses/$course/materials", ("body", "mediaId"), "document"),
+    IdField("POST /lessons/$lesson/duplicate", ("body", "copyId"), "lesson"),
+    IdField("POST /lessons/$lesson/duplicate", ("body", "courseId"), "course"),
     IdField("POST /uploads", ("body", "id"), "upload"),
     IdField("POST /invite-templates", ("body", "id"), "template"),
     IdField("POST /courses/$course/tests", ("body", "id"), "draft_test"),

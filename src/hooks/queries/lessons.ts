@@ -152,6 +152,23 @@ export function useSaveLessonMutation(
   });
 }
 
+export function useDuplicateLessonMutation(
+  id: string,
+): UseMutationResult<
+  Lesson,
+  Error,
+  Required<Schemas['LessonDuplicateRequest']>
+> {
+  return useMutation({
+    mutationFn: body =>
+      api.post('/lessons/{id}/duplicate', { path: { id }, body }),
+    onSuccess: async copy => {
+      await storeLesson(copy);
+      void invalidateMaterials(copy.courseId);
+    },
+  });
+}
+
 export function useDeleteLessonMutation(
   courseId: string,
 ): UseMutationResult<void, Error, string> {

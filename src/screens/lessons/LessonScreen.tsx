@@ -21,6 +21,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { useLessonActions } from '../../hooks/lessons/useLessonActions';
+import { useLessonDuplication } from '../../hooks/lessons/useLessonDuplication';
 import { useCourseQuery } from '../../hooks/queries/courses';
 import { useLessonQuery, usePlanQuery } from '../../hooks/queries/lessons';
 import type { RootScreenProps } from '../../navigation/types';
@@ -41,6 +42,7 @@ export function LessonScreen({
     { id: lessonId, courseId },
     navigation.goBack,
   );
+  const duplication = useLessonDuplication({ id: lessonId, courseId });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isDeleted = hasErrorCode(lessonQuery.error, 'not_found');
   const hasActions = lessonQuery.data !== undefined && !isDeleted;
@@ -121,9 +123,10 @@ export function LessonScreen({
       <ActionSheet
         isVisible={isMenuOpen}
         title={lessonQuery.data?.title ?? ''}
-        actions={[editAction, deleteAction]}
+        actions={[editAction, ...duplication.actions, deleteAction]}
         onClose={() => setIsMenuOpen(false)}
       />
+      <ActionSheet {...duplication.courseSheet} />
     </Screen>
   );
 }
