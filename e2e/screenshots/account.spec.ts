@@ -84,7 +84,7 @@ defineScreenshots(
     await pressButton(page, t('common.actions.cancel'));
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await capture('settings-end');
-    await pressButton(page, t('help.privacy.title'));
+    await pressButton(page, new RegExp(t('help.privacy.title')));
     await capture('privacy-policy');
     await pressButton(page, t('common.actions.back'));
     await pressButton(page, t('help.title'));

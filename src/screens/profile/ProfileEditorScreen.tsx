@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/Header';
 import { AvatarEditor } from '../../components/profile/AvatarEditor';
@@ -11,6 +12,7 @@ import {
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScroll } from '../../components/ScreenScroll';
+import { LanguageControl } from '../../components/settings/LanguageControl';
 import { useProfileQuery, type Profile } from '../../hooks/queries/profile';
 import { showToast } from '../../store/toast';
 
@@ -35,6 +37,8 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
       <ScreenScroll>
         <AvatarEditor profile={profile} />
         <ProfileFields form={form} />
+        <AppText variant="label">{t('settings.language')}</AppText>
+        <LanguageControl />
       </ScreenScroll>
     </Screen>
   );

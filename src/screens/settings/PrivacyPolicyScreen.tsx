@@ -18,7 +18,12 @@ export function PrivacyPolicyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen
-      header={<StackHeader title={t('help.privacy.title')} />}
+      header={
+        <StackHeader
+          title={t('help.privacy.shortTitle')}
+          subtitle={t('help.privacy.title')}
+        />
+      }
       offlineText={null}
     >
       <ScreenScroll>

@@ -57,7 +57,8 @@ export function SettingsScreen(): ReactElement {
           <Divider />
           <ListRow
             icon={ShieldCheck}
-            title={t('help.privacy.title')}
+            title={t('help.privacy.shortTitle')}
+            subtitle={t('help.privacy.title')}
             onPress={() => navigation.navigate('PrivacyPolicy')}
           />
         </Card>
