@@ -11,6 +11,9 @@ export function foldText(text: string): string {
 
 /** Returns whether `text` contains every word of `query`. */
 export function matchesQuery(text: string, query: string): boolean {
+  if (query === '') {
+    return true;
+  }
   const foldedText = foldText(text);
   return foldText(query)
     .split(' ')

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../Avatar';
 import { ListRow } from '../ListRow';
 import { RowWithAction } from '../RowWithAction';
-import type { Member } from './members';
+import { formatMemberCaption, type Member } from './members';
 
 export interface MemberRowProps {
   member: Member;
@@ -27,7 +27,7 @@ export function MemberRow({
       <ListRow
         leading={<Avatar person={member.person} />}
         title={member.name}
-        subtitle={member.caption}
+        subtitle={formatMemberCaption(member)}
         trailing={null}
         onPress={onPress}
       />

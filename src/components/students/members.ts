@@ -9,9 +9,9 @@ export interface Member {
   id: string;
   state: MemberState;
   name: string;
-  caption: string;
   person: AvatarProps['person'];
   phone?: string;
+  joinedAt?: string;
 }
 
 export type MemberState = Enrollment['state'];
@@ -25,7 +25,6 @@ export function listMembers(
       id,
       state,
       name: formatPersonName({ fullName: name }),
-      caption: formatPhone(phone),
       person: { id: phone, fullName: name },
       phone,
     }));
@@ -36,10 +35,21 @@ export function listMembers(
       id: student.id,
       state,
       name: formatPersonName(student),
-      caption:
-        state === 'active'
-          ? i18n.t('students.joined', { date: formatDate(joinedAt) })
-          : i18n.t('students.removedCaption'),
+      joinedAt,
       person: student,
     }));
+}
+
+/** Only mounted rows call it, because formatting every member's date dominates a long list. */
+export function formatMemberCaption({
+  state,
+  phone,
+  joinedAt,
+}: Member): string {
+  if (phone) {
+    return formatPhone(phone);
+  }
+  return state === 'active'
+    ? i18n.t('students.joined', { date: formatDate(joinedAt) })
+    : i18n.t('students.removedCaption');
 }
