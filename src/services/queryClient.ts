@@ -48,6 +48,9 @@ const persister = experimental_createQueryPersister({
   prefix: 'query',
 });
 
+/** Each query's data as last stored. A refetch with an equal response keeps that reference. */
+const storedData = new WeakMap<object, unknown>();
+
 /** Restores the persisted queries as stale, so that each is shown at once and then refetched. */
 export async function restoreQueries(): Promise<void> {
   await persister.restoreQueries(queryClient);
@@ -55,6 +58,7 @@ export async function restoreQueries(): Promise<void> {
     // A restored query has no options until a screen observes it.
     query.setOptions({ ...query.options, meta: { persist: true } });
     query.invalidate();
+    storedData.set(query, query.state.data);
   }
 }
 
@@ -66,8 +70,10 @@ export function persistQueryChanges(): () => void {
     } else if (
       event.type === 'updated' &&
       event.action.type === 'success' &&
-      event.query.meta?.persist
+      event.query.meta?.persist &&
+      event.query.state.data !== storedData.get(event.query)
     ) {
+      storedData.set(event.query, event.query.state.data);
       void persister.persistQuery(event.query);
     }
   });
