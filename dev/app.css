@@ -32,3 +32,11 @@ body > div[style*='safe-area-inset'] {
 textarea {
   field-sizing: content;
 }
+/*
+ * A phone keeps the layout of a covered screen. With the navigator's `display: none`,
+ * FlashList measures every row as 0 high and mounts all of them.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
