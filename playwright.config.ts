@@ -19,7 +19,11 @@ export default defineConfig({
     launchOptions: browserOptions,
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['screenshots/**', 'benchmark/**'],
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],
   webServer: {

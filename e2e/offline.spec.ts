@@ -7,9 +7,9 @@ import {
   openCourse,
   pressButton,
   setAirplaneMode,
+  stallRequests,
   test,
 } from './support/app';
-import { instance } from './support/environment';
 import { createLesson, findPlanRows } from './support/lessons';
 
 const LESSON_TEXT = 'Parabola — kvadrat funksiyaning grafigi.';
@@ -102,11 +102,7 @@ test('on Wi-Fi without internet a saved lesson shows before any request has time
   page,
 }) => {
   await saveLessonOffline(page);
-  await page.route(`${instance.apiUrl}/**`, () => {});
-  await page.routeWebSocket(/socket\.io/, () => {});
-  await page.addInitScript(() =>
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
-  );
+  await stallRequests(page);
 
   await page.reload();
   await openLesson(page, 'Algebra', 'Parabola');

@@ -1,26 +1,27 @@
-/** Bundles the preview. As a script, it replaces the bundle that a running `e2e` stack serves. */
+/** Bundles the `e2e` stack's preview. As a script, it replaces the bundle of a running stack. */
 const { execFileSync } = require('node:child_process');
 const { getInstance } = require('./instance');
 
-/** `mode` is 'development', which keeps React's warnings, or 'production'. */
-function buildPreview({ mode, apiUrl, outputDirectory }) {
+/** Development mode keeps React's warnings, which fail a test. */
+function buildPreview() {
+  const { apiUrl, previewDirectory } = getInstance('e2e');
   execFileSync(
     'vite',
-    ['build', '--mode', mode, '--outDir', outputDirectory, '--logLevel=warn'],
+    [
+      'build',
+      '--mode=development',
+      `--outDir=${previewDirectory}`,
+      '--logLevel=warn',
+    ],
     {
-      env: { ...process.env, NODE_ENV: mode, VITE_API_URL: apiUrl },
+      env: { ...process.env, NODE_ENV: 'development', VITE_API_URL: apiUrl },
       stdio: 'inherit',
     },
   );
 }
 
 if (require.main === module) {
-  const { apiUrl, previewDirectory } = getInstance('e2e');
-  buildPreview({
-    mode: 'development',
-    apiUrl,
-    outputDirectory: previewDirectory,
-  });
+  buildPreview();
 }
 
 module.exports = { buildPreview };

@@ -3,7 +3,7 @@ const path = require('node:path');
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const BASE_PORTS = {
   dev: { api: 8000, smtp: 8025, preview: 5173 },
-  e2e: { api: 18000, smtp: 18200, preview: 18400 },
+  e2e: { api: 18000, smtp: 18200, preview: 18400, productionPreview: 18600 },
 };
 
 /**

@@ -39,11 +39,7 @@ if (preparation.status !== 0) {
 
 // A bundle loads in a few requests, and the dev server's modules in hundreds for every test.
 if (kind === 'e2e') {
-  buildPreview({
-    mode: 'development',
-    apiUrl,
-    outputDirectory: previewDirectory,
-  });
+  buildPreview();
 }
 const viteCommand =
   kind === 'e2e' ? `vite preview --outDir "${previewDirectory}"` : 'vite';

@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 import type { PermissionName } from '../../src/device/permissions';
 import type { Account } from './accounts';
+import { instance } from './environment';
 
 // Messages of the browser and of react-native-web that a phone does not produce.
 const PREVIEW_ONLY_MESSAGES = [
@@ -46,7 +47,10 @@ export const test = base.extend<{ consoleCheck: void }>({
 export { expect };
 
 /** Launches the app, signed in as `teacher` if given. A reload is an app restart. */
-export async function launchApp(page: Page, teacher?: Account): Promise<void> {
+export async function launchApp(
+  page: Page,
+  teacher?: Pick<Account, 'id' | 'token'>,
+): Promise<void> {
   if (teacher) {
     await page.addInitScript(
       ({ id, token }) => {
@@ -83,6 +87,15 @@ async function setDevSetting(
 /** The mode survives a reload. */
 export function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
   return setDevSetting(page, 'dev:airplaneMode', isOn);
+}
+
+/** Leaves every later request and socket unanswered, and from the next reload without a timeout. */
+export async function stallRequests(page: Page): Promise<void> {
+  await page.route(`${instance.apiUrl}/**`, () => {});
+  await page.routeWebSocket(/socket\.io/, () => {});
+  await page.addInitScript(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
+  );
 }
 
 /** Makes a call's statistics report a long round-trip time. */

@@ -24,15 +24,16 @@ export const browserOptions = {
   ],
 };
 
-/** Runs an operator's command against the end-to-end stack, and returns its output. */
+/** Runs a server module against the end-to-end stack, and returns its output. */
+export function runPythonModule(...args: string[]): string {
+  return execFileSync('.venv/bin/python', ['-m', ...args], {
+    cwd: instance.serverDirectory,
+    env: { ...process.env, ...instance.environment },
+    encoding: 'utf8',
+  });
+}
+
+/** Runs an operator's command, and returns its output. */
 export function runFlaskCommand(...args: string[]): string {
-  return execFileSync(
-    '.venv/bin/python',
-    ['-m', 'flask', '--app', 'dev.wsgi', ...args],
-    {
-      cwd: instance.serverDirectory,
-      env: { ...process.env, ...instance.environment },
-      encoding: 'utf8',
-    },
-  );
+  return runPythonModule('flask', '--app', 'dev.wsgi', ...args);
 }

@@ -25,6 +25,7 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
     <Animated.View
       accessible
       role="progressbar"
+      testID="skeleton"
       aria-label={t('common.loading')}
       style={[styles.container, useContentPadding(), pulse]}
     >
