@@ -81,6 +81,21 @@ test('acceptance check 5: overriding 7 with 9 raises the rating total by 2', asy
   ).toBeVisible();
 });
 
+test('a removed student leaves the open rating', async ({ page }) => {
+  const { teacher, course } = await createPublishedTest();
+  const student = await createStudent(course, 'Madina');
+  await launchApp(page, teacher);
+  await openCourse(page, course.title, 'Reyting');
+  await expect(findText(page, 'Madina')).toBeVisible();
+
+  await teacher.request(
+    'DELETE',
+    `/courses/${course.id}/students/${student.id}`,
+  );
+
+  await expect(findText(page, 'Reyting hali boʻsh')).toBeVisible();
+});
+
 test('a submission appears on the open results screen', async ({ page }) => {
   const { teacher, course, courseTest } = await createPublishedTest();
   const student = await createStudent(course, 'Madina');

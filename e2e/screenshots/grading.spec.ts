@@ -122,6 +122,10 @@ defineScreenshots('empty and loading results', async ({ page, t, capture }) => {
 
   await openTab(page, t('common.tabs.Tests'));
   await page.getByRole('button', { name: courseTest.title }).first().click();
+  await findText(page, t('grading.missing.noStudents')).waitFor();
+  await capture('test-results-no-students');
+
+  await createStudent(course);
   await findText(page, t('grading.results.empty.title')).waitFor();
   await capture('test-results-empty');
 

@@ -5,7 +5,7 @@ import { useServerEvent } from '../../hooks/useServerEvent';
 // A class submits together when its time runs out.
 const REFRESH_DELAY_MS = 500;
 
-/** Refreshes results and ratings once per burst of new submissions. */
+/** Refreshes results and ratings once per burst of submissions or enrollment changes. */
 export function GradingSync(): null {
   const refreshTimer = useRef<ReturnType<typeof setTimeout> | undefined>(
     undefined,
@@ -19,6 +19,7 @@ export function GradingSync(): null {
   }
 
   useServerEvent('submission:new', scheduleRefresh);
+  useServerEvent('enrollment:changed', scheduleRefresh);
   useEffect(() => () => clearTimeout(refreshTimer.current), []);
   return null;
 }
