@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { i18n } from '../i18n';
 import { accountStorage } from '../services/storage';
+import { showToast } from '../store/toast';
 
 const WRITE_INTERVAL_MS = 300;
 
@@ -33,10 +35,9 @@ export function useStoredDraft<Value>(name: string): StoredDraft<Value> {
       const timer =
         pendingWrite.current?.timer ??
         setTimeout(() => {
-          void accountStorage.setItem(
-            key,
-            JSON.stringify(pendingWrite.current?.value),
-          );
+          accountStorage
+            .setItem(key, JSON.stringify(pendingWrite.current?.value))
+            .catch(() => showToast(i18n.t('common.draftNotStored'), 'error'));
           pendingWrite.current = null;
         }, WRITE_INTERVAL_MS);
       pendingWrite.current = { value, timer };

@@ -6,7 +6,7 @@ import { useContentPadding } from '../Screen/contentInsets';
 import { useRefreshControl } from '../Screen/useRefreshControl';
 
 // The focused input stays clear of a footer that sits on the keyboard.
-export const FOCUSED_INPUT_OFFSET = 110;
+export const FOCUSED_INPUT_OFFSET = 140;
 
 export interface ScreenScrollProps {
   children: ReactNode;
