@@ -148,3 +148,23 @@ defineScreenshots('lesson conflict', async ({ page, locale, t, capture }) => {
   await waitForText(page, t('lessons.conflict.title'));
   await capture('lesson-conflict');
 });
+
+defineScreenshots('loading course tabs', async ({ page, t, capture }) => {
+  const teacher = await createTeacher();
+  const course = await createCourse(teacher);
+  const skeleton = page.getByRole('progressbar', { name: t('common.loading') });
+  const stopStalling = await stallRequests(page, /\/(lessons|rating)$/);
+  await launchApp(page, teacher);
+  await openCourse(page, course.title);
+  await skeleton.waitFor();
+  await capture('plan-loading');
+  await page.getByRole('tab', { name: t('common.tabs.Rating') }).click();
+  await capture('rating-loading');
+
+  await stopStalling();
+  await failRequests(page, /\/lessons$/);
+  await page.reload();
+  await openCourse(page, course.title);
+  await waitForText(page, t('lessons.plan.loadFailed'));
+  await capture('plan-error');
+});
