@@ -36,6 +36,8 @@ def create_app(
         ),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
+            # The most recently used connection has the warmest caches.
+            "pool_use_lifo": True,
             "pool_size": 10,
             "max_overflow": 5,
             "hide_parameters": True,
