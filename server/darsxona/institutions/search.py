@@ -1,6 +1,6 @@
 """Search over names, aliases and cities."""
 
-from sqlalchemy import ColumnElement, and_, case, select, true
+from sqlalchemy import ColumnElement, and_, case, func, select, true
 
 from darsxona.api.pagination import SortColumn, fetch_page
 from darsxona.institutions.models import Institution
@@ -11,7 +11,7 @@ EXACT_RANK, PREFIX_RANK, WORD_PREFIX_RANK, SUBSTRING_RANK = range(4)
 
 
 def match_fragments(*fragments: str) -> ColumnElement[bool]:
-    conditions = (Institution.search_key.contains(text, autoescape=True) for text in fragments)
+    conditions = (func.strpos(Institution.search_key, text) > 0 for text in fragments)
     return and_(true(), *conditions)
 
 
@@ -22,15 +22,10 @@ def match_query(query_text: str) -> ColumnElement[bool]:
 
 def match_name_prefix(phrase: str) -> ColumnElement[bool]:
     """Match the institutions with a name or alias that starts with `phrase`."""
-    return match_fragments(f"{TERM_SEPARATOR} {phrase}")
-
-
-def match_indexed_name_prefix(phrase: str) -> ColumnElement[bool]:
-    """Match as `match_name_prefix` does, through the index. It is slower in a table scan."""
     indexed_match = Institution.name_prefixes.contains([phrase[:INDEXED_PREFIX_LENGTH]])
     if len(phrase) <= INDEXED_PREFIX_LENGTH:
         return indexed_match
-    return indexed_match & match_name_prefix(phrase)
+    return indexed_match & match_fragments(f"{TERM_SEPARATOR} {phrase}")
 
 
 def fetch_institutions(
@@ -52,7 +47,7 @@ def search_institutions(query: InstitutionQuery) -> InstitutionPage:
     # A short query matches most rows. Its indexed prefix matches usually fill the page alone.
     is_exact = match_fragments(f"{TERM_SEPARATOR} {phrase} {TERM_SEPARATOR}")
     prefix_rank = case((is_exact, EXACT_RANK), else_=PREFIX_RANK)
-    page = fetch_institutions(query, match_indexed_name_prefix(phrase), prefix_rank)
+    page = fetch_institutions(query, match_name_prefix(phrase), prefix_rank)
     if page.next_cursor:
         return page
 
