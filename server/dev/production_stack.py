@@ -4,6 +4,7 @@ The benchmark and the fault tests use it, so that neither touches a shared servi
 """
 
 import os
+import random
 import secrets
 import shutil
 import signal
@@ -37,9 +38,12 @@ def wait_until(condition: Callable[[], object], timeout_sec: float = STARTUP_TIM
         time.sleep(0.1)
 
 
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return int(listener.getsockname()[1])
+def find_free_ports() -> Iterator[int]:
+    """Yield distinct ports below the ephemeral range, which outgoing connections cannot take."""
+    for port in random.sample(range(20_000, 30_000), 1000):
+        with suppress(OSError):
+            socket.create_server(("127.0.0.1", port)).close()
+            yield port
 
 
 def find_postgres_program(name: str) -> str:
@@ -56,7 +60,7 @@ class ProductionStack:
     def __init__(self, directory: Path, worker_count: int) -> None:
         self.directory = directory
         self.processes: dict[str, subprocess.Popen[bytes]] = {}
-        ports = {name: find_free_port() for name in ("postgres", "redis", "smtp", "api")}
+        ports = dict(zip(("postgres", "redis", "smtp", "api"), find_free_ports(), strict=False))
         self.url = f"http://127.0.0.1:{ports['api']}"
         self.mailbox_directory = directory / "mail"
         self.environment = {
@@ -136,8 +140,11 @@ class ProductionStack:
     def kill_process(self, name: str) -> None:
         """End the process and its children with SIGKILL, as a crash would."""
         self.send_signal(name, signal.SIGSTOP)
+        _, *children = self.list_process_tree(name)
         self.send_signal(name, signal.SIGKILL)
         self.processes.pop(name).wait()
+        # PostgreSQL refuses to start while a process still holds its shared memory.
+        psutil.wait_procs(children, timeout=2)
 
     def read_log(self, name: str) -> str:
         return (self.directory / f"{name}.log").read_text()
