@@ -84,7 +84,9 @@ export const MAIN_SCREENS: MainScreen[] = [
 
 /** Unlike `findText`, excludes the unselected tabs, which are laid out beneath the selected one. */
 export function findFocusedText(page: Page, text: string | RegExp): Locator {
-  return findText(page, text).and(page.locator(':not([style*="z-index: -1"] *)'));
+  return findText(page, text).and(
+    page.locator(':not([style*="z-index: -1"] *)'),
+  );
 }
 
 export function findControl(
