@@ -1,4 +1,5 @@
 /** The browser preview. Phone bundles are built by Metro. */
+import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
 
@@ -53,7 +54,9 @@ export default defineConfig(({ mode }) => {
       // The app is one bundle, as it is on a phone.
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
-        input: ['dev/index.html', 'dev/app.html'],
+        input: ['index.html', 'app.html'].map(name =>
+          path.join(import.meta.dirname, 'dev', name),
+        ),
         checks: { moduleLevelDirective: false, bundlerTimings: false },
         moduleTypes: { '.js': 'jsx' },
         // dev/device/airplaneMode.ts must run before the modules that it affects.
