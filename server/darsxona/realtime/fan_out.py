@@ -39,14 +39,17 @@ class RedisFanOut(PubSubManager):  # type: ignore[misc]
             try:
                 with self.redis.pubsub() as subscription:
                     subscription.subscribe(self.channel)
-                    if has_missed_events:
-                        self.close_local_sockets()
                     while True:
                         message = subscription.get_message(timeout=IDLE_PING_SEC)
                         if message is None:
                             subscription.ping()
                         elif message["type"] == "message":
                             yield message["data"]
+                        elif message["type"] == "subscribe":
+                            if has_missed_events:
+                                self.close_local_sockets()
+                            # redis-py can reconnect and subscribe again without raising.
+                            has_missed_events = True
             except RedisError:
                 has_missed_events = True
                 time.sleep(RESUBSCRIBE_DELAY_SEC)
@@ -54,4 +57,5 @@ class RedisFanOut(PubSubManager):  # type: ignore[misc]
     def close_local_sockets(self) -> None:
         """Close each transport. A client then reconnects and fetches what it missed."""
         for _, transport_id in list(self.get_participants("/", None)):
-            self.server.eio.disconnect(transport_id)
+            # Closing waits for the socket's queue, which must not stall the subscription.
+            self.server.start_background_task(self.server.eio.disconnect, transport_id)
